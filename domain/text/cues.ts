@@ -1,0 +1,40 @@
+// What a printed line's own characters say about its place in the text.
+
+const LIST_MARKER =
+	/^(?:[•●○◦▪■□‣·▸►➢✓✔☐☑]|[-–—*+>]\s|\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})\)\s|(?:\d{1,2}(?:\.\d)?|[a-z]|[ivx]{2,4})\.\s|\[(?:\d{1,3}|[ x])\]\s)/;
+const SENTENCE_END = /[.!?:…]["'”’»)\]]{0,2}$/;
+const LOWER_CASE_START = /^["'“‘«([]?\p{Ll}/u;
+const THREE_WORDS = /\p{L}\S* +\S*\p{L}\S* +\S*\p{L}/u;
+const AMOUNT_END =
+	/(?:\d[.,]\d\d|[$£€¥₹] ?\d[\d,]*|\d ?[$£€])(?: ?[A-Z*$£€]{1,3})?$/;
+// Patterns see only one end of a line, so that a huge line costs no more than a short one.
+const HEAD = 60;
+const TAIL = 16;
+
+export function startsListItem(text: string): boolean {
+	return LIST_MARKER.test(text);
+}
+
+export function endsSentence(text: string): boolean {
+	return SENTENCE_END.test(text.slice(-3));
+}
+
+export function startsInLowerCase(text: string): boolean {
+	return LOWER_CASE_START.test(text);
+}
+
+export function endsWithAmount(text: string): boolean {
+	return AMOUNT_END.test(text.slice(-TAIL));
+}
+
+/** More than a label or a figure: a run of words, as in a line of prose. */
+export function isWordy(text: string): boolean {
+	return text.length >= 15 && THREE_WORDS.test(text.slice(0, HEAD));
+}
+
+/** The second line carries on a sentence that the first left open. */
+export function runsOn(line: string, next: string): boolean {
+	return (
+		startsInLowerCase(next) && !endsSentence(line) && !startsListItem(next)
+	);
+}

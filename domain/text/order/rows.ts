@@ -1,0 +1,98 @@
+import type { Cell } from "./cells";
+import { type Weighted, weightedMedian } from "./statistics";
+
+/** Cells that share a printed line, left to right. */
+export type Row = { cells: Cell[]; top: number; bottom: number };
+
+/** On a bent page a cell may belong to a row that began before the latest one. */
+const OPEN_ROWS = 3;
+
+/** Where a cell centred on x would go among the row's cells. */
+export function placeInRow({ cells }: Row, x: number): number {
+	let low = 0;
+	let high = cells.length;
+	while (low < high) {
+		const index = (low + high) >> 1;
+		if (cells[index].left + cells[index].right <= 2 * x) low = index + 1;
+		else high = index;
+	}
+	return low;
+}
+
+/** 0 for cells on one centre line, and 1 or more for cells that can't share a row. */
+function misfit(a: Cell, b: Cell): number {
+	const offset = Math.abs(a.middle - b.middle);
+	const small = a.height < b.height ? a.height : b.height;
+	if (offset > 0.3 * small) {
+		const overlap = Math.min(a.right, b.right) - Math.max(a.left, b.left);
+		const narrow = Math.min(a.right - a.left, b.right - b.left);
+		if (overlap > Math.min(narrow / 2, 1.2 * small)) return Infinity;
+	}
+	return (2 * offset) / (a.height + b.height - small);
+}
+
+/** Going by top edges puts a drop capital or a big price on the first line beside it. */
+export function groupRows(cells: Cell[]): Row[] {
+	const rows: Row[] = [];
+	const ordered = [...cells].sort(
+		(a, b) => a.middle - b.middle - (a.height - b.height) / 2,
+	);
+	for (const cell of ordered) {
+		const top = cell.middle - cell.height / 2;
+		const bottom = top + cell.height;
+		let home: Row | undefined;
+		let place = 0;
+		let least = 1;
+		for (
+			let index = Math.max(0, rows.length - OPEN_ROWS);
+			index < rows.length;
+			index++
+		) {
+			const row = rows[index];
+			if (row.bottom <= top) continue;
+			const at = placeInRow(row, (cell.left + cell.right) / 2);
+			const before = at > 0 ? misfit(cell, row.cells[at - 1]) : 0;
+			const after = at < row.cells.length ? misfit(cell, row.cells[at]) : 0;
+			const worst = before > after ? before : after;
+			if (worst >= least) continue;
+			home = row;
+			place = at;
+			least = worst;
+		}
+		if (home) {
+			home.cells.splice(place, 0, cell);
+			if (bottom > home.bottom) home.bottom = bottom;
+		} else rows.push({ cells: [cell], top, bottom });
+	}
+	return rows;
+}
+
+export function cellsOf(rows: Row[]): Cell[] {
+	return rows.flatMap(({ cells }) => cells);
+}
+
+/** Short boxes hide a slight tilt, which shows in how the cells of each row step up or down. */
+export function regroupTilted(rows: Row[]): Row[] {
+	const steps: Weighted[] = [];
+	for (const { cells } of rows) {
+		const first = cells[0];
+		const last = cells[cells.length - 1];
+		const run = (last.left + last.right - first.left - first.right) / 2;
+		if (run > 4 * first.height)
+			steps.push({ value: (last.middle - first.middle) / run, weight: run });
+	}
+	const tilt = weightedMedian(steps);
+	if (steps.length < 3 || Math.abs(tilt) < 0.004) return rows;
+	return groupRows(
+		cellsOf(rows).map((cell) => ({
+			...cell,
+			middle: cell.middle - (tilt * (cell.left + cell.right)) / 2,
+		})),
+	);
+}
+
+export function textOf(cells: Cell[]): string {
+	return cells.length === 1
+		? cells[0].line.text
+		: cells.map(({ line }) => line.text).join(" ");
+}

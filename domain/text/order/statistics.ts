@@ -1,0 +1,29 @@
+export type Weighted = { value: number; weight: number };
+
+/** The value that `share` of the values lie below, or 0 when there are none. */
+export function quantile(values: number[], share: number): number {
+	const sorted = Float64Array.from(values).sort();
+	return sorted[Math.floor(share * (sorted.length - 1))] ?? 0;
+}
+
+export function median(values: number[]): number {
+	return quantile(values, 0.5);
+}
+
+export function weightedMedian(samples: Weighted[]): number {
+	let remaining = samples.reduce((sum, { weight }) => sum + weight, 0) / 2;
+	for (const { value, weight } of [...samples].sort(
+		(a, b) => a.value - b.value,
+	)) {
+		remaining -= weight;
+		if (remaining <= 0) return value;
+	}
+	return 0;
+}
+
+export function count<Item>(
+	items: Item[],
+	test: (item: Item, index: number) => unknown,
+): number {
+	return items.filter(test).length;
+}
