@@ -38,3 +38,7 @@ export function runsOn(line: string, next: string): boolean {
 		startsInLowerCase(next) && !endsSentence(line) && !startsListItem(next)
 	);
 }
+
+export function wordSet(words: string): Set<string> {
+	return new Set(words.trim().split(/\s+/));
+}

@@ -1,43 +1,114 @@
 import type { TextLine } from "../findings";
 import { type Box, boxAround, type Quad, type Size } from "../geometry";
+import { heightOf, lengthOf, shareInk, stitch } from "./stitch";
 
-const PIECE = 2048;
-const OVERLAP = 384;
+const LONGEST_PIECE = 2048;
+/** Holds a headline whole, or enough letters of a banner to match its two parts. */
+const OVERLAP = 400;
 
+/** A box's index for x or y: the direction in which the pieces follow one another. */
+type Axis = 0 | 1;
+/** The stretch of the axis that two neighbouring pieces both show. */
+type Seam = { axis: Axis; start: number; end: number };
+/** What the earlier and the later piece each read from the same print. */
+type Readings = { earlier: TextLine[]; later: TextLine[] };
+
+/** Equal, overlapping pieces along the image's long side, as few as will fit a recognizer. */
 export function planPieces({ width, height }: Size): Box[] {
 	const length = Math.max(width, height);
-	if (length <= PIECE) return [[0, 0, width, height]];
-	const count = Math.ceil((length - OVERLAP) / (PIECE - OVERLAP));
+	if (length <= LONGEST_PIECE) return [[0, 0, width, height]];
+	const count = Math.ceil((length - OVERLAP) / (LONGEST_PIECE - OVERLAP));
+	const size = Math.ceil((length - OVERLAP) / count) + OVERLAP;
 	return Array.from({ length: count }, (_, index) => {
-		const start = Math.round((index * (length - PIECE)) / (count - 1));
-		return height >= width
-			? [0, start, width, PIECE]
-			: [start, 0, PIECE, height];
+		const start = Math.round((index * (length - size)) / (count - 1));
+		return height >= width ? [0, start, width, size] : [start, 0, size, height];
 	});
 }
 
+function inImage({ text, corners }: TextLine, [left, top]: Box): TextLine {
+	return {
+		text,
+		corners: corners.map(({ x, y }) => ({ x: x + left, y: y + top })) as Quad,
+	};
+}
+
+function extentOf(
+	lines: TextLine[],
+	axis: Axis,
+): { start: number; end: number } {
+	const box = boxAround(lines.flatMap(({ corners }) => corners));
+	return { start: box[axis], end: box[axis] + box[axis + 2] };
+}
+
+function runsAlong({ corners: [a, b] }: TextLine, axis: Axis): boolean {
+	return Math.abs(b.x - a.x) > Math.abs(b.y - a.y) === (axis === 0);
+}
+
+/** Matches by place and not by text, so that a line printed twice stays twice. */
+function matchReadings(earlier: TextLine[], later: TextLine[]): Readings[] {
+	let groups: Readings[] = earlier.map((line) => ({
+		earlier: [line],
+		later: [],
+	}));
+	for (const line of later) {
+		const touched = groups.filter((group) =>
+			group.earlier.some((other) => shareInk(line, other)),
+		);
+		groups = groups.filter((group) => !touched.includes(group));
+		groups.push({
+			earlier: touched.flatMap((group) => group.earlier),
+			later: [...touched.flatMap((group) => group.later), line],
+		});
+	}
+	return groups;
+}
+
+function inkOf(lines: TextLine[]): number {
+	return lines.reduce((sum, line) => sum + lengthOf(line) * heightOf(line), 0);
+}
+
+function settle({ earlier, later }: Readings, seam: Seam): TextLine[] {
+	const all = [...earlier, ...later];
+	if (earlier.length === 0 || later.length === 0) return all;
+	const { start, end } = extentOf(all, seam.axis);
+	const roomInEarlier = seam.end - end;
+	const roomInLater = start - seam.start;
+	const along = all.every((line) => runsAlong(line, seam.axis));
+	// A line that stops within a letter of the edge may go on beyond it.
+	const cutInBoth =
+		Math.max(roomInEarlier, roomInLater) < (along ? heightOf(all[0]) : 0);
+	if (cutInBoth && along) return [stitch(all)];
+	const [clearer, other] =
+		roomInEarlier >= roomInLater ? [earlier, later] : [later, earlier];
+	return inkOf(other) > (cutInBoth ? 1 : 1.5) * inkOf(clearer)
+		? other
+		: clearer;
+}
+
+/** Takes lines in each piece's own pixels, and gives each printed line once, in the image's. */
 export function mergePieces(
 	pieces: { box: Box; lines: TextLine[] }[],
 ): TextLine[] {
-	const axis = pieces.some(({ box }) => box[0] > 0) ? 0 : 1;
-	const seam = (a?: Box, b?: Box) =>
-		a && b && (a[axis] + a[axis + 2] + b[axis]) / 2;
-	return pieces.flatMap(({ box, lines }, index) =>
-		lines
-			.map(({ text, corners }) => ({
-				text,
-				corners: corners.map(({ x, y }) => ({
-					x: x + box[0],
-					y: y + box[1],
-				})) as Quad,
-			}))
-			.filter(({ corners }) => {
-				const around = boxAround(corners);
-				const middle = around[axis] + around[axis + 2] / 2;
-				return (
-					middle >= (seam(pieces[index - 1]?.box, box) ?? -Infinity) &&
-					middle < (seam(box, pieces[index + 1]?.box) ?? Infinity)
-				);
-			}),
-	);
+	const axis: Axis = pieces.some(({ box }) => box[0] !== pieces[0].box[0])
+		? 0
+		: 1;
+	const settled: TextLine[][] = [];
+	let open: TextLine[] = [];
+	let reached = -Infinity;
+	for (const { box, lines } of [...pieces].sort(
+		(a, b) => a.box[axis] - b.box[axis],
+	)) {
+		const seam = { axis, start: box[axis], end: reached };
+		const reachesSeam = (line: TextLine) =>
+			extentOf([line], axis).end > seam.start;
+		const startsInSeam = (line: TextLine) =>
+			extentOf([line], axis).start < seam.end;
+		const placed = lines.map((line) => inImage(line, box));
+		settled.push(open.filter((line) => !reachesSeam(line)));
+		open = matchReadings(open.filter(reachesSeam), placed.filter(startsInSeam))
+			.flatMap((readings) => settle(readings, seam))
+			.concat(placed.filter((line) => !startsInSeam(line)));
+		reached = box[axis] + box[axis + 2];
+	}
+	return settled.flat().concat(open);
 }

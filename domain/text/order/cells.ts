@@ -11,18 +11,39 @@ export type Cell = {
 	slope: number;
 };
 
-const QUARTER = Math.PI / 2;
 const SECTORS = 24;
 /** A line turned further than this from the page's direction is a label apart from it. */
 const STRAY = Math.cos((35 * Math.PI) / 180);
 
-type Stroke = { line: TextLine; dx: number; dy: number; length: number };
+/** A line's two sides as vectors: (dx, dy) along the text, and (downX, downY) down its letters. */
+type Stroke = {
+	line: TextLine;
+	dx: number;
+	dy: number;
+	downX: number;
+	downY: number;
+	length: number;
+};
 
 function strokeOf(line: TextLine): Stroke {
 	const { corners } = line;
 	const dx = (corners[1].x - corners[0].x + corners[2].x - corners[3].x) / 2;
 	const dy = (corners[1].y - corners[0].y + corners[2].y - corners[3].y) / 2;
-	return { line, dx, dy, length: Math.hypot(dx, dy) };
+	const downX = (corners[3].x - corners[0].x + corners[2].x - corners[1].x) / 2;
+	const downY = (corners[3].y - corners[0].y + corners[2].y - corners[1].y) / 2;
+	const length = Math.hypot(dx, dy);
+	const height = Math.hypot(downX, downY);
+	// A tall, thin box of several letters is a vertical label whose corners were not turned.
+	if (line.text.length > 3 && length > 0 && height > 2 * length)
+		return {
+			line,
+			dx: -downX,
+			dy: -downY,
+			downX: dx,
+			downY: dy,
+			length: height,
+		};
+	return { line, dx, dy, downX, downY, length };
 }
 
 /** The way that most characters run. A plain mean would be pulled aside by vertical labels. */
@@ -30,7 +51,7 @@ function mainDirection(strokes: Stroke[]): { cos: number; sin: number } {
 	const sectors = Array.from({ length: SECTORS }, () => ({ x: 0, y: 0 }));
 	for (const { line, dx, dy, length } of strokes) {
 		if (length === 0) continue;
-		const turns = Math.atan2(dy, dx) / (4 * QUARTER) + 1;
+		const turns = Math.atan2(dy, dx) / (2 * Math.PI) + 1;
 		const sector = sectors[Math.round(turns * SECTORS) % SECTORS];
 		sector.x += (dx / length) * line.text.length;
 		sector.y += (dy / length) * line.text.length;
@@ -47,6 +68,12 @@ function mainDirection(strokes: Stroke[]): { cos: number; sin: number } {
 	return best;
 }
 
+/** The direction in which the text runs, in degrees clockwise from left to right. */
+export function readingAngle(lines: TextLine[]): number {
+	const { cos, sin } = mainDirection(lines.map(strokeOf));
+	return (Math.atan2(sin, cos) * 180) / Math.PI;
+}
+
 /** Turns the page so that its text runs left to right. Lines that run another way are strays. */
 export function turnUpright(lines: TextLine[]): {
 	cells: Cell[];
@@ -56,7 +83,7 @@ export function turnUpright(lines: TextLine[]): {
 	const { cos, sin } = mainDirection(strokes);
 	const cells: Cell[] = [];
 	const strays: TextLine[] = [];
-	for (const { line, dx, dy, length } of strokes) {
+	for (const { line, dx, dy, downX, downY, length } of strokes) {
 		const along = dx * cos + dy * sin;
 		const across = dy * cos - dx * sin;
 		const follows = along >= STRAY * length;
@@ -66,10 +93,6 @@ export function turnUpright(lines: TextLine[]): {
 			continue;
 		}
 		const { corners } = line;
-		const downX =
-			(corners[3].x - corners[0].x + corners[2].x - corners[1].x) / 2;
-		const downY =
-			(corners[3].y - corners[0].y + corners[2].y - corners[1].y) / 2;
 		const x =
 			corners[0].x / 4 + corners[1].x / 4 + corners[2].x / 4 + corners[3].x / 4;
 		const y =

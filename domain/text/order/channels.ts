@@ -54,8 +54,8 @@ export function findChannels(rows: Row[], lineHeight: number): Channel[] {
 				each++
 			) {
 				const channel = open[each];
-				const left = channel.left > gap.left ? channel.left : gap.left;
-				const right = channel.right < gap.right ? channel.right : gap.right;
+				const left = Math.max(channel.left, gap.left);
+				const right = Math.min(channel.right, gap.right);
 				if (right - left < leastWidth) continue;
 				channel.to = index + 1;
 				const flankedRows = channel.flankedRows + (flanked ? 1 : 0);

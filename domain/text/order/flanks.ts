@@ -1,7 +1,7 @@
 import { endsWithAmount, isWordy, runsOn, startsListItem } from "../cues";
+import { count, quantile } from "../statistics";
 import type { Cell } from "./cells";
 import { placeInRow, type Row, textOf } from "./rows";
-import { count, quantile } from "./statistics";
 
 /** The words of one row that stand next to a channel. */
 export type Phrase = {

@@ -1,4 +1,5 @@
 import { endsSentence, startsInLowerCase } from "../cues";
+import { count, median } from "../statistics";
 import { type Channel, findChannels } from "./channels";
 import {
 	areColumns,
@@ -9,7 +10,6 @@ import {
 	sideOf,
 } from "./flanks";
 import type { Row } from "./rows";
-import { count, median } from "./statistics";
 
 /** A channel that parts two columns. Its strength is the number of lines on its thinner side. */
 export type Gutter = Channel & { strength: number };

@@ -5,9 +5,9 @@ import {
 	startsInLowerCase,
 	startsListItem,
 } from "../cues";
+import { median, quantile } from "../statistics";
 import type { Cell } from "./cells";
 import { type Row, textOf } from "./rows";
-import { median, quantile } from "./statistics";
 
 export type PrintedLine = {
 	text: string;

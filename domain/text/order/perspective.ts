@@ -1,6 +1,6 @@
 import { clamp } from "../../geometry";
+import { median, weightedMedian } from "../statistics";
 import type { Cell } from "./cells";
-import { median, weightedMedian } from "./statistics";
 
 /** Lines that are parallel on paper fan out in a photo: slope = base + spread × offset. */
 type Fan = { base: number; spread: number };

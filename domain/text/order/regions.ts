@@ -1,7 +1,7 @@
+import { median } from "../statistics";
 import type { Cell } from "./cells";
 import { findGutters, type Gutter } from "./gutters";
 import { cellsOf, groupRows, type Row } from "./rows";
-import { median } from "./statistics";
 
 /** The left column, the right column, and whatever is set into the gutter between them. */
 function cutAlong(gutter: Gutter, rows: Row[]): Cell[][] {

@@ -1,5 +1,5 @@
+import { type Weighted, weightedMedian } from "../statistics";
 import type { Cell } from "./cells";
-import { type Weighted, weightedMedian } from "./statistics";
 
 /** Cells that share a printed line, left to right. */
 export type Row = { cells: Cell[]; top: number; bottom: number };
@@ -22,7 +22,7 @@ export function placeInRow({ cells }: Row, x: number): number {
 /** 0 for cells on one centre line, and 1 or more for cells that can't share a row. */
 function misfit(a: Cell, b: Cell): number {
 	const offset = Math.abs(a.middle - b.middle);
-	const small = a.height < b.height ? a.height : b.height;
+	const small = Math.min(a.height, b.height);
 	if (offset > 0.3 * small) {
 		const overlap = Math.min(a.right, b.right) - Math.max(a.left, b.left);
 		const narrow = Math.min(a.right - a.left, b.right - b.left);
@@ -53,7 +53,7 @@ export function groupRows(cells: Cell[]): Row[] {
 			const at = placeInRow(row, (cell.left + cell.right) / 2);
 			const before = at > 0 ? misfit(cell, row.cells[at - 1]) : 0;
 			const after = at < row.cells.length ? misfit(cell, row.cells[at]) : 0;
-			const worst = before > after ? before : after;
+			const worst = Math.max(before, after);
 			if (worst >= least) continue;
 			home = row;
 			place = at;
