@@ -1,49 +1,78 @@
-import type { Size } from "@/domain/geometry";
+import { clamp, type Size } from "@/domain/geometry";
+import type { Grid } from "./network/runtime";
 import { pointIn, type Strip } from "./strip";
 
 /** RGBA bytes, row by row. */
-export type Pixels = Size & { data: Uint8ClampedArray };
+export type Pixels = Size & { data: Uint8ClampedArray | Uint8Array };
 
+const MAX_TAPS = 4;
+
+/** The strip, straightened and resized, as blue, green, red (0 to 255) and a spare channel. */
 export function sampleStrip(
 	image: Pixels,
 	strip: Strip,
 	{ width, height }: Size,
-): Float32Array {
-	const out = new Float32Array(3 * width * height);
-	const stepX = strip.length / width;
-	const stepY = strip.height / height;
-	const taps = Math.min(4, Math.ceil(Math.max(stepX, stepY) - 0.3)) || 1;
-	const cos = Math.cos(strip.angle),
-		sin = Math.sin(strip.angle);
-	const origin = pointIn(strip, -strip.length / 2, -strip.height / 2);
+): Grid {
+	const values = new Float32Array(4 * width * height);
+	// Shrinking averages several samples a pixel, or thin strokes would fall between them.
+	const taps = clamp(Math.ceil(strip.height / height - 0.4), 1, MAX_TAPS);
+	const rows = height * taps;
+	const columns = width * taps;
+	const downX = (-Math.sin(strip.angle) * strip.height) / rows;
+	const downY = (Math.cos(strip.angle) * strip.height) / rows;
+	const tops = Array.from({ length: columns }, (_, column) =>
+		pointIn(
+			strip,
+			((column + 0.5) / columns - 0.5) * strip.length,
+			-strip.height / 2,
+		),
+	);
 	const { data } = image;
-	for (let row = 0; row < height * taps; row++) {
-		const v = ((row + 0.5) * stepY) / taps;
-		for (let column = 0; column < width * taps; column++) {
-			const u = ((column + 0.5) * stepX) / taps;
-			const x = Math.max(
+	const stride = 4 * image.width;
+	const share = 1 / (taps * taps);
+
+	for (let row = 0; row < rows; row++)
+		for (let column = 0; column < columns; column++) {
+			const x = clamp(
+				tops[column].x + (row + 0.5) * downX - 0.5,
 				0,
-				Math.min(image.width - 1, origin.x + u * cos - v * sin - 0.5),
+				image.width - 1,
 			);
-			const y = Math.max(
+			const y = clamp(
+				tops[column].y + (row + 0.5) * downY - 0.5,
 				0,
-				Math.min(image.height - 1, origin.y + u * sin + v * cos - 0.5),
+				image.height - 1,
 			);
-			const fx = x - (x | 0),
-				fy = y - (y | 0);
-			const at = 4 * ((y | 0) * image.width + (x | 0));
-			const right = fx > 0 ? 4 : 0,
-				below = fy > 0 ? 4 * image.width : 0;
-			const to = ((row / taps) | 0) * width + ((column / taps) | 0);
-			for (let c = 0; c < 3; c++) {
-				const p = at + 2 - c;
-				const top = data[p] + (data[p + right] - data[p]) * fx;
-				const bottom =
-					data[p + below] + (data[p + below + right] - data[p + below]) * fx;
-				out[to + c * width * height] +=
-					((top + (bottom - top) * fy) / 127.5 - 1) / (taps * taps);
+			const partX = x - (x | 0);
+			const partY = y - (y | 0);
+			const right = partX > 0 ? 4 : 0;
+			const below = partY > 0 ? stride : 0;
+			const blue = (y | 0) * stride + 4 * (x | 0) + 2;
+			const target = 4 * (((row / taps) | 0) * width + ((column / taps) | 0));
+			for (let channel = 0; channel < 3; channel++) {
+				const at = blue - channel;
+				const upper = data[at] + (data[at + right] - data[at]) * partX;
+				const lower =
+					data[at + below] +
+					(data[at + below + right] - data[at + below]) * partX;
+				values[target + channel] += (upper + (lower - upper) * partY) * share;
 			}
 		}
+	return { width, height, channels: 4, values };
+}
+
+/** Subtracts each colour's mean and divides by its spread, in place. */
+export function standardize(
+	grid: Grid,
+	means: number[],
+	spreads: number[],
+): Grid {
+	const { values } = grid;
+	for (let channel = 0; channel < 3; channel++) {
+		const mean = means[channel];
+		const gain = 1 / spreads[channel];
+		for (let at = channel; at < values.length; at += 4)
+			values[at] = (values[at] - mean) * gain;
 	}
-	return out;
+	return grid;
 }

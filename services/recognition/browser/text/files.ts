@@ -1,0 +1,7 @@
+/** What the build writes beside the text worker. */
+export const TEXT_FILES = {
+	kernels: "text-kernels.wasm",
+	detector: "text-detector.bin",
+	reader: "text-reader.bin",
+	alphabet: "text-alphabet.json",
+};
