@@ -4,7 +4,8 @@ const LIST_MARKER =
 	/^(?:[•●○◦▪■□‣·▸►➢✓✔☐☑]|[-–—*+>]\s|\(?(?:\d{1,2}|[a-z]|[ivx]{2,4})\)\s|(?:\d{1,2}(?:\.\d)?|[a-z]|[ivx]{2,4})\.\s|\[(?:\d{1,3}|[ x])\]\s)/;
 const SENTENCE_END = /[.!?:…]["'”’»)\]]{0,2}$/;
 const LOWER_CASE_START = /^["'“‘«([]?\p{Ll}/u;
-const THREE_WORDS = /\p{L}\S* +\S*\p{L}\S* +\S*\p{L}/u;
+/** Three words, or so many letters in a row that an engine must have missed the spaces. */
+const SEVERAL_WORDS = /\p{L}\S* +\S*\p{L}\S* +\S*\p{L}|\p{Ll}{15}/u;
 const AMOUNT_END =
 	/(?:\d[.,]\d\d|[$£€¥₹] ?\d[\d,]*|\d ?[$£€])(?: ?[A-Z*$£€]{1,3})?$/;
 // Patterns see only one end of a line, so that a huge line costs no more than a short one.
@@ -29,7 +30,13 @@ export function endsWithAmount(text: string): boolean {
 
 /** More than a label or a figure: a run of words, as in a line of prose. */
 export function isWordy(text: string): boolean {
-	return text.length >= 15 && THREE_WORDS.test(text.slice(0, HEAD));
+	return text.length >= 15 && SEVERAL_WORDS.test(text.slice(0, HEAD));
+}
+
+/** Headings, names and addresses give most of their words a capital. */
+export function isTitled(line: string): boolean {
+	const words = line.match(/\p{L}{4,}/gu) ?? [];
+	return words.filter(startsInLowerCase).length < words.length / 3;
 }
 
 /** The second line carries on a sentence that the first left open. */

@@ -1,6 +1,7 @@
 import {
 	endsSentence,
 	endsWithAmount,
+	isTitled,
 	isWordy,
 	startsInLowerCase,
 	startsListItem,
@@ -45,12 +46,6 @@ export function endsMidWord(line: string, next: string): boolean {
 function dangles(line: string): boolean {
 	const word = lastWord(line);
 	return word !== "A" && DANGLING.has(word.toLowerCase());
-}
-
-/** Headings, names and addresses give most of their words a capital. */
-function isTitled(line: string): boolean {
-	const words = line.match(/\p{L}{4,}/gu) ?? [];
-	return words.filter(startsInLowerCase).length < words.length / 3;
 }
 
 /** Blank lines, list items, rows and form fields keep their line to themselves. */

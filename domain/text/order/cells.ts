@@ -1,8 +1,11 @@
 import type { TextLine } from "../../findings";
+import { isWordy } from "../cues";
 
 /** A line on the straightened page, where x runs along the text and y down the page. */
 export type Cell = {
 	line: TextLine;
+	text: string;
+	wordy: boolean;
 	left: number;
 	right: number;
 	middle: number;
@@ -108,6 +111,8 @@ export function turnUpright(lines: TextLine[]): {
 		const centre = x * cos + y * sin;
 		cells.push({
 			line,
+			text: line.text,
+			wordy: isWordy(line.text),
 			left: centre - width / 2,
 			right: centre + width / 2,
 			middle: y * cos - x * sin,

@@ -1,3 +1,4 @@
+import type { Cell } from "./cells";
 import { placeInRow, type Row } from "./rows";
 
 /** A strip of blank paper down the rows `from` up to `to`. */
@@ -6,86 +7,136 @@ export type Channel = { left: number; right: number; from: number; to: number };
 type Gap = { left: number; right: number };
 type OpenChannel = Channel & { flankedRows: number };
 
-function gapBefore({ cells }: Row, index: number): Gap {
-	return {
-		left: index > 0 ? cells[index - 1].right : -Infinity,
-		right: index < cells.length ? cells[index].left : Infinity,
+const CLOSED: Gap = { left: Infinity, right: -Infinity };
+
+export function isDisplayType({ height }: Cell, lineHeight: number): boolean {
+	return height > 1.6 * lineHeight;
+}
+
+/** The blank before a row's cell. A space in a headline is no gap, though it is as wide as a gutter. */
+function gapBefore({ cells }: Row, index: number, lineHeight: number): Gap {
+	const before = cells[index - 1];
+	const after = cells[index];
+	const gap = {
+		left: before?.right ?? -Infinity,
+		right: after?.left ?? Infinity,
 	};
+	const inHeadline =
+		before &&
+		after &&
+		isDisplayType(before, lineHeight) &&
+		isDisplayType(after, lineHeight) &&
+		gap.right - gap.left < Math.min(before.height, after.height);
+	return inHeadline ? CLOSED : gap;
+}
+
+/** Columns whose baselines are half a line apart take turns at making rows, and flank each other. */
+function boundedBy(below: Row, gap: Gap): Gap {
+	const { left } = below.cells[0];
+	const { right } = below.cells[below.cells.length - 1];
+	if (gap.left === -Infinity && right < gap.right)
+		return { left: right, right: gap.right };
+	if (gap.right === Infinity && left > gap.left)
+		return { left: gap.left, right: left };
+	return gap;
+}
+
+/** Engines pad their boxes, so the two sides of a narrow gutter may overlap a little. */
+function isPassable(left: number, right: number, lineHeight: number): boolean {
+	return right - left >= -0.2 * lineHeight;
 }
 
 function extendUpwards(
 	channel: Channel,
 	rows: Row[],
-	leastWidth: number,
+	lineHeight: number,
 ): void {
 	while (channel.from > 0) {
 		const row = rows[channel.from - 1];
 		const gap = gapBefore(
 			row,
 			placeInRow(row, (channel.left + channel.right) / 2),
+			lineHeight,
 		);
 		const left = Math.max(channel.left, gap.left);
 		const right = Math.min(channel.right, gap.right);
-		if (right - left < leastWidth) return;
+		if (!isPassable(left, right, lineHeight)) return;
 		channel.left = left;
 		channel.right = right;
 		channel.from--;
 	}
 }
 
+/** Narrows the open channels to one more row's gaps, and opens one in each gap that had none. */
+function passThrough(
+	open: OpenChannel[],
+	rows: Row[],
+	index: number,
+	lineHeight: number,
+): OpenChannel[] {
+	const row = rows[index];
+	const below = rows[index + 1];
+	const to = index + 1;
+	const passed: OpenChannel[] = [];
+	let first = 0;
+	for (let at = 0; at <= row.cells.length; at++) {
+		let gap = gapBefore(row, at, lineHeight);
+		if (!isPassable(gap.left, gap.right, lineHeight)) continue;
+		if (below && below.top < row.bottom) gap = boundedBy(below, gap);
+		const flanked = gap.right - gap.left < Infinity ? 1 : 0;
+		while (
+			first < open.length &&
+			!isPassable(gap.left, open[first].right, lineHeight)
+		)
+			first++;
+		const carried = passed.length;
+		for (
+			let each = first;
+			each < open.length && isPassable(open[each].left, gap.right, lineHeight);
+			each++
+		) {
+			const channel = open[each];
+			const left = Math.max(channel.left, gap.left);
+			const right = Math.min(channel.right, gap.right);
+			// Squeezing past an intruder would move a clear channel off its course, so it ends instead.
+			if (
+				right - left < 0.1 * lineHeight &&
+				channel.right - channel.left > 0.5 * lineHeight
+			)
+				continue;
+			channel.to = to;
+			passed.push({
+				left,
+				right,
+				from: channel.from,
+				to,
+				flankedRows: channel.flankedRows + flanked,
+			});
+		}
+		if (flanked && passed.length === carried)
+			passed.push({
+				left: gap.left,
+				right: gap.right,
+				from: index,
+				to,
+				flankedRows: 1,
+			});
+	}
+	return passed;
+}
+
 /** Every channel with text on both sides, found in one sweep down the rows. */
 export function findChannels(rows: Row[], lineHeight: number): Channel[] {
-	// Engines pad their boxes, so the two sides of a narrow gutter may overlap a little.
-	const leastWidth = -0.2 * lineHeight;
 	const ended: OpenChannel[] = [];
 	let open: OpenChannel[] = [];
-	rows.forEach((row, index) => {
-		const next: OpenChannel[] = [];
-		let first = 0;
-		for (let at = 0; at <= row.cells.length; at++) {
-			const gap = gapBefore(row, at);
-			const flanked = at > 0 && at < row.cells.length;
-			const carried = next.length;
-			while (first < open.length && open[first].right - gap.left < leastWidth)
-				first++;
-			for (
-				let each = first;
-				each < open.length && gap.right - open[each].left >= leastWidth;
-				each++
-			) {
-				const channel = open[each];
-				const left = Math.max(channel.left, gap.left);
-				const right = Math.min(channel.right, gap.right);
-				if (right - left < leastWidth) continue;
-				channel.to = index + 1;
-				const flankedRows = channel.flankedRows + (flanked ? 1 : 0);
-				next.push({
-					left,
-					right,
-					from: channel.from,
-					to: index + 1,
-					flankedRows,
-				});
-			}
-			if (
-				flanked &&
-				next.length === carried &&
-				gap.right - gap.left >= leastWidth
-			)
-				next.push({
-					left: gap.left,
-					right: gap.right,
-					from: index,
-					to: index + 1,
-					flankedRows: 1,
-				});
-		}
+	for (let index = 0; index < rows.length; index++) {
+		const passed = passThrough(open, rows, index, lineHeight);
 		for (const channel of open) if (channel.to === index) ended.push(channel);
-		open = next;
-	});
+		open = passed;
+	}
 	const channels = ended
 		.concat(open)
 		.filter(({ flankedRows }) => flankedRows >= 2);
-	for (const channel of channels) extendUpwards(channel, rows, leastWidth);
+	for (const channel of channels) extendUpwards(channel, rows, lineHeight);
 	return channels;
 }

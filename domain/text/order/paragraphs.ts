@@ -17,13 +17,15 @@ export type PrintedLine = {
 	middle: number;
 	height: number;
 	letterWidth: number;
+	hasColumns: boolean;
 };
+
+/** Lines further apart than this many line heights are never one paragraph. */
+const WIDEST_PITCH = 3.2;
 
 /** The longest cell speaks for the row, so a drop capital or a bullet doesn't set its size. */
 function printedLine({ cells }: Row): PrintedLine {
-	const main = cells.reduce((a, b) =>
-		b.line.text.length > a.line.text.length ? b : a,
-	);
+	const main = cells.reduce((a, b) => (b.text.length > a.text.length ? b : a));
 	return {
 		text: textOf(cells),
 		cells,
@@ -31,7 +33,11 @@ function printedLine({ cells }: Row): PrintedLine {
 		right: cells[cells.length - 1].right,
 		middle: main.middle,
 		height: main.height,
-		letterWidth: (main.right - main.left) / main.line.text.length,
+		letterWidth: (main.right - main.left) / main.text.length,
+		hasColumns: cells.some(
+			(cell, index) =>
+				index > 0 && cell.left - cells[index - 1].right > main.height,
+		),
 	};
 }
 
@@ -78,34 +84,54 @@ function isIndented(lines: PrintedLine[], index: number): boolean {
 	);
 }
 
+/** The distance from each line to the next, in line heights. */
+function pitchesOf(lines: PrintedLine[]): number[] {
+	const usual = median(lines.map(({ height }) => height));
+	const sizeOf = ({ height }: PrintedLine) =>
+		height > 0.65 * usual && height < 1.4 * usual ? usual : height;
+	return lines.slice(1).map((line, index) => {
+		const above = lines[index];
+		const size = Math.max(
+			(sizeOf(above) + sizeOf(line)) / 2,
+			Math.min(above.height, line.height) / 1.15,
+		);
+		return (line.middle - above.middle) / size;
+	});
+}
+
+function isWider(pitch: number, than: number): boolean {
+	return pitch > 1.2 * than + 0.15;
+}
+
 /** Parts a region's rows at wide gaps, changes of size and first-line indents. */
 export function splitParagraphs(rows: Row[]): PrintedLine[][] {
 	const lines = rows.map(printedLine);
-	const usualHeight = median(lines.map(({ height }) => height));
-	const sizes = lines.map(({ height }) =>
-		height > 0.65 * usualHeight && height < 1.4 * usualHeight
-			? usualHeight
-			: height,
-	);
-	const pitches = lines
-		.slice(1)
-		.map(
-			(line, index) =>
-				(2 * (line.middle - lines[index].middle)) /
-				(sizes[index] + sizes[index + 1]),
-		);
+	const pitches = pitchesOf(lines);
 	const usualPitch = Math.max(0.9, quantile(pitches, 0.3));
-	const paragraphs = [[lines[0]]];
-	pitches.forEach((pitch, index) => {
-		const above = lines[index];
-		const line = lines[index + 1];
-		const inTable = above.cells.length > 1 && line.cells.length > 1;
-		const spaced = pitch > 1.2 * usualPitch + 0.15 || (pitch > 3.2 && !inTable);
-		if (
-			spaced ||
-			(!inTable && (changesSize(above, line) || isIndented(lines, index + 1)))
-		)
-			paragraphs.push([line]);
+
+	function startsParagraph(index: number): boolean {
+		const above = lines[index - 1];
+		const line = lines[index];
+		const pitch = pitches[index - 1];
+		const spaced = isWider(pitch, usualPitch);
+		// An airy table is one block, as long as its rows are evenly spaced.
+		if (above.hasColumns && line.hasColumns)
+			return (
+				spaced &&
+				isWider(
+					pitch,
+					Math.min(pitches[index - 2] ?? pitch, pitches[index] ?? pitch),
+				)
+			);
+		if (pitch > WIDEST_PITCH) return true;
+		if (spaced)
+			return pitch > 1.7 * usualPitch || !runsOn(above.text, line.text);
+		return changesSize(above, line) || isIndented(lines, index);
+	}
+
+	const paragraphs: PrintedLine[][] = [];
+	lines.forEach((line, index) => {
+		if (index === 0 || startsParagraph(index)) paragraphs.push([line]);
 		else paragraphs[paragraphs.length - 1].push(line);
 	});
 	return paragraphs;

@@ -1,44 +1,46 @@
 import { median } from "../statistics";
 import type { Cell } from "./cells";
-import { findGutters, type Gutter } from "./gutters";
+import { crosses, findSpreads, type Spread } from "./gutters";
 import { cellsOf, groupRows, type Row } from "./rows";
 
-/** The left column, the right column, and whatever is set into the gutter between them. */
-function cutAlong(gutter: Gutter, rows: Row[]): Cell[][] {
-	const x = (gutter.left + gutter.right) / 2;
-	const left: Cell[] = [];
-	const right: Cell[] = [];
-	const inset: Cell[] = [];
-	for (const { cells } of rows.slice(gutter.from, gutter.to))
+/** Each column from left to right, then whatever is set into the gutters between them. */
+function cutColumns({ gutters, from, to }: Spread, rows: Row[]): Cell[][] {
+	const columns: Cell[][] = [[], ...gutters.map(() => [])];
+	const insets: Cell[] = [];
+	for (const { cells } of rows.slice(from, to)) {
+		let column = 0;
 		for (const cell of cells) {
-			const crosses =
-				cell.left < x - cell.height && cell.right > x + cell.height;
-			if (crosses)
-				(cell.right - cell.left > 0 && cells.length > 1 ? inset : left).push(
-					cell,
-				);
-			else (cell.left + cell.right <= 2 * x ? left : right).push(cell);
+			while (
+				column < gutters.length &&
+				!crosses(cell, gutters[column]) &&
+				cell.left + cell.right > 2 * gutters[column]
+			)
+				column++;
+			const isInset =
+				cells.length > 1 &&
+				column < gutters.length &&
+				crosses(cell, gutters[column]);
+			(isInset ? insets : columns[column]).push(cell);
 		}
-	return [left, right, inset];
+	}
+	return [...columns, insets];
 }
 
 /** Cuts the rows into regions in reading order. A region is read row by row, straight across. */
 export function splitRegions(rows: Row[]): Row[][] {
 	if (rows.length === 0) return [];
-	const gutters = findGutters(
-		rows,
-		median(cellsOf(rows).map(({ height }) => height)),
-	);
-	if (gutters.length === 0) return [rows];
+	const cells = cellsOf(rows);
+	const spreads = findSpreads(rows, median(cells.map(({ height }) => height)));
 	const parts: Row[][] = [];
 	let next = 0;
-	for (const gutter of gutters) {
+	for (const spread of spreads) {
 		parts.push(
-			rows.slice(next, gutter.from),
-			...cutAlong(gutter, rows).map(groupRows),
+			rows.slice(next, spread.from),
+			...cutColumns(spread, rows).map(groupRows),
 		);
-		next = gutter.to;
+		next = spread.to;
 	}
 	parts.push(rows.slice(next));
-	return parts.flatMap(splitRegions);
+	const filled = parts.filter(({ length }) => length > 0);
+	return filled.length === 1 ? filled : filled.flatMap(splitRegions);
 }

@@ -92,7 +92,5 @@ export function regroupTilted(rows: Row[]): Row[] {
 }
 
 export function textOf(cells: Cell[]): string {
-	return cells.length === 1
-		? cells[0].line.text
-		: cells.map(({ line }) => line.text).join(" ");
+	return cells.map(({ text }) => text).join(" ");
 }
