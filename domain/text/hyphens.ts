@@ -24,7 +24,7 @@ const CLOSED =
 const ENDINGS =
 	/^(?:e[drn]s?|est|en(?:ed|ing)|ings?|ish\w*|ly|ness|less\w*|ages?|ar(?:y|ies|ily)|ists?|ow\w*)$/;
 /** Words that sit inside chains such as "state-of-the-art" and "four-year-old". */
-const LINKS = wordSet("of the to in and a by on for or year");
+const LINKS = wordSet("of the to in and but a by on for or year");
 
 const LAST_WORD = /[\p{L}\p{N}'’‐-]*$/u;
 const FIRST_WORD = /^[\p{L}\p{N}‐-]*/u;

@@ -36,8 +36,12 @@ function strokeOf(line: TextLine): Stroke {
 	const downY = (corners[3].y - corners[0].y + corners[2].y - corners[1].y) / 2;
 	const length = Math.hypot(dx, dy);
 	const height = Math.hypot(downX, downY);
-	// A tall, thin box of several letters is a vertical label whose corners were not turned.
-	if (line.text.length > 3 && length > 0 && height > 2 * length)
+	// A box tall enough to hold its letters end to end is a vertical label whose corners were not turned.
+	if (
+		line.text.length > 3 &&
+		length > 0 &&
+		height > length * Math.max(2, line.text.length / 4)
+	)
 		return {
 			line,
 			dx: -downX,

@@ -1,12 +1,5 @@
 import type { TextLine } from "../../findings";
-import {
-	lineAt,
-	PITCH,
-	stackAt,
-	tableAt,
-	wordByWord,
-	wrappedProse,
-} from "./drawing";
+import { PITCH, stackAt, tableAt, wordByWord, wrappedProse } from "./drawing";
 
 /** A page's lines in reading order, and the printed lines that they should come out as. */
 export type Page = { lines: TextLine[]; printed: string[] };
