@@ -3,5 +3,6 @@ export const TEXT_FILES = {
 	kernels: "text-kernels.wasm",
 	detector: "text-detector.bin",
 	reader: "text-reader.bin",
-	alphabet: "text-alphabet.json",
+	latinHead: "text-latin-head.bin",
+	language: "text-language.json",
 };

@@ -1,18 +1,34 @@
 import type { Band, MapPlan } from "./bands";
-import { decodeGlyphs } from "./decode";
+import { chancesOf } from "./chances";
+import { confidenceOf, decodeText } from "./decode";
+import { fitToInk } from "./inkFit";
+import { HEAD_CLASSES, withLatinSigns } from "./latinSigns";
 import { detectText } from "./network/detector";
-import { LINE_HEIGHT, STEP_WIDTH, scoreLine } from "./network/reader";
-import type { Network } from "./network/runtime";
+import {
+	LINE_HEIGHT,
+	STEP_WIDTH,
+	scoreLatin,
+	scoreLine,
+} from "./network/reader";
+import type { Grid, Network } from "./network/runtime";
 import { type Pixels, sampleStrip, standardize } from "./pixels";
+import type { Spelling } from "./spelling";
 import type { Strip } from "./strip";
 
-export type Models = { detector: Network; reader: Network; alphabet: string[] };
+export type Models = {
+	detector: Network;
+	reader: Network;
+	latinHead: Network;
+	alphabet: string[];
+	spelling: Spelling;
+};
 export type Reading = { strip: Strip; text: string; confidence: number };
 
 const IMAGENET_MEANS = [123.675, 116.28, 103.53];
 const IMAGENET_SPREADS = [58.395, 57.12, 57.375];
 const MID_GREY = [127.5, 127.5, 127.5];
 const STRETCH = 1;
+const FIT = 0;
 const PAD = 0;
 const TALL = 1;
 
@@ -40,15 +56,25 @@ export function detectBand(
 	);
 }
 
+export function lineInput(image: Pixels, strip: Strip, steps: number): Grid {
+	const line = sampleStrip(image, strip, {
+		width: steps * STEP_WIDTH,
+		height: LINE_HEIGHT,
+	});
+	return standardize(line, MID_GREY, MID_GREY);
+}
+
 export function readStrip(
-	{ reader, alphabet }: Models,
+	{ reader, latinHead, alphabet, spelling }: Models,
 	image: Pixels,
 	strip: Strip,
 ): Reading {
+	const ink = FIT ? fitToInk(image, strip) : undefined;
+	const v = ink ? { ...ink, height: ink.height * FIT } : strip;
 	const view = {
-		...strip,
-		length: strip.length + PAD * strip.height,
-		height: strip.height * TALL,
+		...v,
+		length: v.length + PAD * v.height,
+		height: v.height * TALL,
 	};
 	const steps = Math.max(
 		2,
@@ -56,19 +82,14 @@ export function readStrip(
 			(STRETCH * LINE_HEIGHT * view.length) / view.height / STEP_WIDTH,
 		),
 	);
-	const line = sampleStrip(image, view, {
-		width: steps * STEP_WIDTH,
-		height: LINE_HEIGHT,
-	});
-	const { logits } = scoreLine(reader, standardize(line, MID_GREY, MID_GREY));
-	const glyphs = decodeGlyphs(logits, alphabet);
-	const inked = glyphs.filter(({ text }) => text !== " ");
+	const { logits, features } = scoreLine(reader, lineInput(image, view, steps));
+	const chances = withLatinSigns(
+		chancesOf(logits, alphabet),
+		chancesOf(scoreLatin(latinHead, features), HEAD_CLASSES),
+	);
 	return {
 		strip,
-		text: glyphs.map(({ text }) => text).join(""),
-		confidence: inked.reduce(
-			(sum, { chance }) => sum + chance / inked.length,
-			0,
-		),
+		text: decodeText(chances, spelling),
+		confidence: confidenceOf(chances),
 	};
 }

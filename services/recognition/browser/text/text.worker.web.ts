@@ -7,6 +7,7 @@ import { decodeModel } from "./network/model";
 import { Network } from "./network/runtime";
 import type { Pixels } from "./pixels";
 import { findStrips } from "./regions";
+import { spellingOf } from "./spelling";
 import type { Strip } from "./strip";
 
 async function download(name: string): Promise<Response> {
@@ -23,12 +24,13 @@ async function loadModels(): Promise<Models> {
 		const bytes = new Uint8Array(await (await download(name)).arrayBuffer());
 		return new Network(await kernels, decodeModel(bytes));
 	};
-	const [detector, reader, alphabet] = await Promise.all([
+	const [detector, reader, latinHead, { alphabet, words }] = await Promise.all([
 		network(TEXT_FILES.detector),
 		network(TEXT_FILES.reader),
-		download(TEXT_FILES.alphabet).then((file) => file.json()),
+		network(TEXT_FILES.latinHead),
+		download(TEXT_FILES.language).then((file) => file.json()),
 	]);
-	return { detector, reader, alphabet };
+	return { detector, reader, latinHead, alphabet, spelling: spellingOf(words) };
 }
 
 const models = loadModels();

@@ -6,14 +6,16 @@ export const STEP_WIDTH = 8;
 const ATTENTION_BLOCKS = 2;
 const ATTENTION_HEADS = 8;
 
-/** PP-OCRv4's recognizer. For each step: its classes' logits, and the features behind them. */
-export function scoreLine(network: Network, line: Grid) {
+/** PP-OCRv4's recognizer. For each step: its classes' logits, and features for the Latin head. */
+export function scoreLine(
+	network: Network,
+	line: Grid,
+): { logits: Grid; features: Grid } {
 	return network.run(line, (input) => {
-		const mid = network.apply(input, 21);
-		let x = network.excite(network.apply(mid));
-		x = network.excite(network.apply(x, 2));
-		const late = network.apply(x, 5);
-		const shapes = network.pool(late, 3, 2);
+		const strokes = network.apply(input, 21);
+		let deeper = network.excite(network.apply(strokes));
+		deeper = network.excite(network.apply(deeper, 2));
+		const shapes = network.pool(network.apply(deeper, 5), 3, 2);
 
 		const context = network.apply(shapes, 2);
 		for (let block = 0; block < ATTENTION_BLOCKS; block++) {
@@ -24,16 +26,20 @@ export function scoreLine(network: Network, line: Grid) {
 			network.add(context, network.apply(attended));
 			network.add(context, network.apply(context, 3));
 		}
-		const last = network.apply(
+		const logits = network.apply(
 			network.join([shapes, network.apply(context, 2)]),
-			2,
+			3,
 		);
-		return {
-			logits: network.read(network.apply(last)),
-			shapes: network.read(shapes),
-			mid: network.read(mid),
-			late: network.read(late),
-			last: network.read(last),
-		};
+		// The last layers have learned to overlook accents, which the middle ones still show.
+		const features = network.join([
+			shapes,
+			...network.rows(network.pool(strokes, 4, 2)),
+		]);
+		return { logits: network.read(logits), features: network.read(features) };
 	});
+}
+
+/** The Latin head's logits for each step. */
+export function scoreLatin(head: Network, features: Grid): Grid {
+	return head.run(features, (input) => head.read(head.apply(input, 2)));
 }

@@ -119,6 +119,16 @@ export class Network {
 		return joined;
 	}
 
+	/** Each row as a tensor of its own, in the same memory. */
+	rows(input: Tensor): Tensor[] {
+		const bytes = input.width * input.channels * 4;
+		return Array.from({ length: input.height }, (_, row) => ({
+			...input,
+			height: 1,
+			address: input.address + row * bytes,
+		}));
+	}
+
 	attend(input: Tensor, heads: number): Tensor {
 		const output = this.create({ ...input, channels: input.channels / 3 });
 		this.kernels.attend(

@@ -9,7 +9,7 @@ const BLOCK = 16;
 const MAX_DEPTH = 4096;
 
 const patch = memory.data(MAX_DEPTH * 4, 16);
-/** Groups of four pixels, interleaved eight values at a time. */
+/** Groups of four pixels, interleaved two values at a time. */
 const levels = memory.data(BLOCK * MAX_DEPTH * 2, 16);
 const steps = memory.data(BLOCK * 4, 16);
 
@@ -23,11 +23,15 @@ function quantize(source: usize, depth: i32, pixel: i32): void {
 	const largest = largestLane(peak);
 	store<f32>(steps + pixel * 4, largest * (1 / LEVELS));
 	const scale = f32x4.splat(LEVELS / largest);
-	let target = levels + (pixel & ~3) * depth * 2 + (pixel & 3) * 16;
+	let target = levels + (pixel & ~3) * depth * 2 + (pixel & 3) * 4;
 	for (let at = source; at < end; at += 32, target += 64) {
 		const low = rounded(f32x4.mul(v128.load(at), scale));
 		const high = rounded(f32x4.mul(v128.load(at, 16), scale));
-		v128.store(target, i16x8.narrow_i32x4_s(low, high));
+		const pairs = i16x8.narrow_i32x4_s(low, high);
+		v128.store32_lane(target, pairs, 0);
+		v128.store32_lane(target, pairs, 1, 16);
+		v128.store32_lane(target, pairs, 2, 32);
+		v128.store32_lane(target, pairs, 3, 48);
 	}
 }
 
@@ -51,28 +55,15 @@ function multiply(pixel: i32, depth: i32, panel: usize, target: usize, stride: u
 	let from = levels + pixel * depth * 2, weights = panel + 64;
 	const end = from + depth * 8;
 	do {
-		let low = v128.load(weights, 0), high = v128.load(weights, 16);
-		let pair = v128.load32_splat(from, 0); a0 = accumulate(a0, pair, low); a1 = accumulate(a1, pair, high);
-		pair = v128.load32_splat(from, 16); b0 = accumulate(b0, pair, low); b1 = accumulate(b1, pair, high);
-		pair = v128.load32_splat(from, 32); c0 = accumulate(c0, pair, low); c1 = accumulate(c1, pair, high);
-		pair = v128.load32_splat(from, 48); d0 = accumulate(d0, pair, low); d1 = accumulate(d1, pair, high);
-		low = v128.load(weights, 32), high = v128.load(weights, 48);
-		pair = v128.load32_splat(from, 4); a0 = accumulate(a0, pair, low); a1 = accumulate(a1, pair, high);
-		pair = v128.load32_splat(from, 20); b0 = accumulate(b0, pair, low); b1 = accumulate(b1, pair, high);
-		pair = v128.load32_splat(from, 36); c0 = accumulate(c0, pair, low); c1 = accumulate(c1, pair, high);
-		pair = v128.load32_splat(from, 52); d0 = accumulate(d0, pair, low); d1 = accumulate(d1, pair, high);
-		low = v128.load(weights, 64), high = v128.load(weights, 80);
-		pair = v128.load32_splat(from, 8); a0 = accumulate(a0, pair, low); a1 = accumulate(a1, pair, high);
-		pair = v128.load32_splat(from, 24); b0 = accumulate(b0, pair, low); b1 = accumulate(b1, pair, high);
-		pair = v128.load32_splat(from, 40); c0 = accumulate(c0, pair, low); c1 = accumulate(c1, pair, high);
-		pair = v128.load32_splat(from, 56); d0 = accumulate(d0, pair, low); d1 = accumulate(d1, pair, high);
-		low = v128.load(weights, 96), high = v128.load(weights, 112);
-		pair = v128.load32_splat(from, 12); a0 = accumulate(a0, pair, low); a1 = accumulate(a1, pair, high);
-		pair = v128.load32_splat(from, 28); b0 = accumulate(b0, pair, low); b1 = accumulate(b1, pair, high);
-		pair = v128.load32_splat(from, 44); c0 = accumulate(c0, pair, low); c1 = accumulate(c1, pair, high);
-		pair = v128.load32_splat(from, 60); d0 = accumulate(d0, pair, low); d1 = accumulate(d1, pair, high);
-		from += 64;
-		weights += 128;
+		const low = v128.load(weights), high = v128.load(weights, 16);
+		const a = v128.load32_splat(from), b = v128.load32_splat(from, 4);
+		const c = v128.load32_splat(from, 8), d = v128.load32_splat(from, 12);
+		a0 = accumulate(a0, a, low); a1 = accumulate(a1, a, high);
+		b0 = accumulate(b0, b, low); b1 = accumulate(b1, b, high);
+		c0 = accumulate(c0, c, low); c1 = accumulate(c1, c, high);
+		d0 = accumulate(d0, d, low); d1 = accumulate(d1, d, high);
+		from += 16;
+		weights += 32;
 	} while (from < end);
 	const step = steps + pixel * 4;
 	finish(target, a0, a1, step, panel);

@@ -1,0 +1,70 @@
+// Run as a child process: draws one share of the lines and answers with their lessons.
+import {
+	chancesOf,
+	likeliest,
+} from "@/services/recognition/browser/text/chances";
+import { lineInput } from "@/services/recognition/browser/text/imageReader";
+import { HEAD_CLASSES } from "@/services/recognition/browser/text/latinSigns";
+import type { Model } from "@/services/recognition/browser/text/network/model";
+import { scoreLine } from "@/services/recognition/browser/text/network/reader";
+import { Network } from "@/services/recognition/browser/text/network/runtime";
+import { diceFrom } from "./dice";
+import { drawLine, openFonts } from "./drawLine";
+import { labelSteps } from "./labelSteps";
+import { sampleText } from "./sampleText";
+
+export type Course = {
+	kernels: Uint8Array<ArrayBuffer>;
+	reader: Model;
+	alphabet: string[];
+	words: string[];
+};
+/** One line: the reader's features and the right class for each step, or -1 where any will do. */
+export type Lesson = { features: Float32Array; classes: number[] };
+
+const LINE_LENGTH = 24;
+
+async function lessonsFor(
+	{ kernels, reader, alphabet, words }: Course,
+	lines: number[],
+): Promise<Lesson[]> {
+	const network = new Network(new WebAssembly.Module(kernels), reader);
+	const fonts = openFonts();
+	const lessons: Lesson[] = [];
+	for (const line of lines) {
+		const dice = diceFrom(line);
+		const text = () => sampleText(dice, words, LINE_LENGTH);
+		const { image, steps, characters } = await drawLine(
+			dice,
+			fonts[line % fonts.length],
+			text(),
+			text(),
+		);
+		const { width, height } = image;
+		const whole = {
+			centre: { x: width / 2, y: height / 2 },
+			length: width,
+			height,
+			angle: 0,
+			sag: 0,
+		};
+		const { logits, features } = scoreLine(
+			network,
+			lineInput(image, whole, steps),
+		);
+		const reported = chancesOf(logits, alphabet).map(
+			(chances) => likeliest(chances)[0],
+		);
+		lessons.push({
+			features: features.values,
+			classes: labelSteps(characters, reported).map((name) =>
+				name === undefined ? -1 : HEAD_CLASSES.indexOf(name),
+			),
+		});
+	}
+	return lessons;
+}
+
+process.on("message", async ([course, lines]: [Course, number[]]) => {
+	process.send?.(await lessonsFor(course, lines));
+});

@@ -1,0 +1,39 @@
+/** English words in lower case, grouped from the commonest to the rarest. */
+export type WordLists = string[][];
+
+// Costs are in nats, like the reader's own doubt, so they settle close calls and no others.
+const RARITY_COST = 0.4;
+const UNKNOWN_COST = 2.5;
+const UNKNOWN_LETTER_COST = 0.15;
+const MIXED_COST = 2.5;
+const UNIT_COST = 2;
+const ODD_CASE_COST = 2;
+
+const WORD = /^\p{L}+$/u;
+const NUMBER = /^\d*$/;
+/** As in 5l, 12pm and 3rd. A trailing O is a zero. */
+const NUMBER_WITH_UNIT = /^\d+[a-np-z][a-z]{0,2}$/i;
+const ODD_CASE = /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/u;
+
+/** How unlikely a run of letters and digits is to have been printed. */
+export type Spelling = (run: string) => number;
+
+export function spellingOf(lists: WordLists): Spelling {
+	const rarities = new Map<string, number>();
+	lists.forEach((words, rarity) => {
+		for (const word of words) rarities.set(word, rarity);
+	});
+	return (run) => {
+		if (NUMBER.test(run)) return 0;
+		if (NUMBER_WITH_UNIT.test(run)) return UNIT_COST;
+		const rarity = rarities.get(run.toLowerCase());
+		const caseCost = ODD_CASE.test(run) ? ODD_CASE_COST : 0;
+		if (rarity !== undefined) return caseCost + rarity * RARITY_COST;
+		return (
+			caseCost +
+			UNKNOWN_COST +
+			UNKNOWN_LETTER_COST * run.length +
+			(WORD.test(run) ? 0 : MIXED_COST)
+		);
+	};
+}
