@@ -72,6 +72,16 @@ describe("paragraphs", () => {
 		expect(blockTexts(lines)).toEqual(both);
 	});
 
+	test("an indent after a short line parts them when the full stop was missed", () => {
+		const ended = [...first.slice(0, 3), "at last"];
+		const lines = [
+			...stackAt(ended, 0, 0),
+			lineAt(second[0], 30, 104),
+			...stackAt(second.slice(1), 0, 130),
+		];
+		expect(blockTexts(lines)).toEqual([ended.join("\n"), both[1]]);
+	});
+
 	test("double spacing does not part them", () => {
 		expect(blockTexts(stackAt(first, 0, 0, 48))).toEqual([both[0]]);
 	});

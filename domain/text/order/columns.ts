@@ -5,7 +5,7 @@ import {
 	runsOn,
 	startsListItem,
 } from "../cues";
-import { count, quantile } from "../statistics";
+import { count, median, quantile } from "../statistics";
 import type { Cell } from "./cells";
 import { areLevel, type Flanks, nearestColumn, type Phrase } from "./flanks";
 
@@ -90,9 +90,18 @@ function isSidebar(side: Side, prose: Side): boolean {
 			middle >= pairs[0][1].middle &&
 			middle <= pairs[pairs.length - 1][1].middle,
 	);
+	// Padded boxes can be taller than the rows are apart, which would make any two lines level.
+	const pitch = median(
+		side.phrases
+			.slice(1)
+			.map(({ middle }, index) => middle - side.phrases[index].middle),
+	);
 	const keys = count(
 		pairs,
-		([phrase, other]) => areLevel(phrase, other) && !prose.carried.has(other),
+		([phrase, other]) =>
+			areLevel(phrase, other) &&
+			Math.abs(phrase.middle - other.middle) < pitch / 5 &&
+			!prose.carried.has(other),
 	);
 	return pairs.length > 0.55 * beside && keys < 0.45 * pairs.length;
 }

@@ -54,12 +54,7 @@ function changesSize(a: PrintedLine, b: PrintedLine): boolean {
 function isIndented(lines: PrintedLine[], index: number): boolean {
 	const line = lines[index];
 	const above = lines[index - 1];
-	if (
-		!endsSentence(above.text) ||
-		startsInLowerCase(line.text) ||
-		startsListItem(line.text)
-	)
-		return false;
+	if (startsInLowerCase(line.text) || startsListItem(line.text)) return false;
 	const near = lines.slice(Math.max(0, index - 3), index + 4);
 	const outdented = near.filter(
 		({ left }) =>
@@ -77,11 +72,11 @@ function isIndented(lines: PrintedLine[], index: number): boolean {
 	const aboveEndsEarly = near.some(
 		({ right }) => right - above.right > 4 * line.height,
 	);
-	return (
-		margin.includes(lines[index + 1]) ||
-		margin.includes(above) ||
-		aboveEndsEarly
-	);
+	const returnsToMargin = margin.includes(lines[index + 1]);
+	// Engines often miss a full stop, and then the shape must speak for itself.
+	if (!endsSentence(above.text))
+		return returnsToMargin && outdented.includes(above) && aboveEndsEarly;
+	return returnsToMargin || margin.includes(above) || aboveEndsEarly;
 }
 
 /** The distance from each line to the next, in line heights. */
@@ -107,7 +102,7 @@ function isWider(pitch: number, than: number): boolean {
 export function splitParagraphs(rows: Row[]): PrintedLine[][] {
 	const lines = rows.map(printedLine);
 	const pitches = pitchesOf(lines);
-	const usualPitch = Math.max(0.9, quantile(pitches, 0.3));
+	const usualPitch = Math.max(0.6, quantile(pitches, 0.3));
 
 	function startsParagraph(index: number): boolean {
 		const above = lines[index - 1];
