@@ -1,8 +1,6 @@
-import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
-import { boxAround } from "@/domain/geometry";
+import { prepareZXingModule } from "zxing-wasm/reader";
 import { engineFileUrl, exposeFinder } from "../finder.web";
-import { wholeOf } from "../photo";
-import { codeContent } from "./codeContent";
+import { readCodes } from "./readCodes";
 
 exposeFinder(
 	prepareZXingModule({
@@ -10,12 +8,5 @@ exposeFinder(
 		overrides: { locateFile: engineFileUrl },
 		fireImmediately: true,
 	}),
-	async (_, photo) => {
-		const pixels = photo.view(wholeOf(photo), photo) as ImageData;
-		const results = await readBarcodes(pixels, { textMode: "Plain" });
-		return results.map((result) => ({
-			...codeContent(result),
-			box: boxAround(Object.values(result.position)),
-		}));
-	},
+	(_zxing, photo) => readCodes(photo),
 );

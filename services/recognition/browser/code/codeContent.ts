@@ -3,7 +3,7 @@ import type { CodeFinding, CodeFormat } from "@/domain/findings";
 
 export type Decoded = Pick<
 	ReadResult,
-	"format" | "symbology" | "text" | "contentType" | "extra"
+	"format" | "symbology" | "text" | "extra"
 >;
 type Content = Pick<CodeFinding, "format" | "value">;
 
@@ -20,6 +20,13 @@ const FORMAT_OF_FAMILY: Partial<Record<Decoded["symbology"], CodeFormat>> = {
 	ITF: "itf",
 };
 
+/**
+ * A control character other than white space and the separators of GS1, postal and licence data.
+ * ZXing's own test calls a driving licence binary.
+ */
+// biome-ignore lint/suspicious/noControlCharactersInRegex: they are what is looked for
+const NOT_TEXT = /[^\P{Cc}\t\n\r\x04\x1c-\x1f]|\ufffd/u;
+
 function retailContent({ format, text, extra }: Decoded): Content {
 	if (format === "EAN8") return { format: "ean8", value: text };
 	if (format === "UPCE")
@@ -33,7 +40,7 @@ function retailContent({ format, text, extra }: Decoded): Content {
 export function codeContent(decoded: Decoded): Content {
 	if (decoded.symbology === "EANUPC") return retailContent(decoded);
 	const format = FORMAT_OF_FAMILY[decoded.symbology] ?? "unknown";
-	if (decoded.contentType === "Binary") return { format, value: null };
+	if (NOT_TEXT.test(decoded.text)) return { format, value: null };
 	// Codabar's first and last letters only mark where it starts and stops.
 	const value = format === "codabar" ? decoded.text.slice(1, -1) : decoded.text;
 	return { format, value };

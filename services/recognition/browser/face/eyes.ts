@@ -18,8 +18,8 @@ const FACING_LID_POINTS = [
 	[5, 13],
 ] as const;
 
-/** The gap between the lids over the eye's width is about 0.11 when shut and 0.30 when open. */
-const EVEN_ODDS_GAP = 0.19;
+/** The gap between the lids over the eye's width is about 0.11 when shut, 0.18 in a wink and 0.32 when open. */
+const EVEN_ODDS_GAP = 0.2;
 const GAP_PER_LOGIT = 0.025;
 
 export function eyeOpenProbability(

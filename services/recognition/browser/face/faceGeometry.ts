@@ -25,3 +25,11 @@ export function tiltBetween(from: Point, to: Point): number {
 export function isSameFace(a: FaceSquare, b: FaceSquare): boolean {
 	return distance(a.centre, b.centre) < 0.5 * Math.max(a.side, b.side);
 }
+/** Stricter than `isSameFace`, so that a large false candidate hides no small face within it. */
+export function isSameSquare(a: FaceSquare, b: FaceSquare): boolean {
+	const smaller = Math.min(a.side, b.side);
+	return (
+		distance(a.centre, b.centre) < 0.5 * smaller &&
+		Math.max(a.side, b.side) < 2 * smaller
+	);
+}

@@ -21,6 +21,8 @@ const MIRRORED_PAIRS = [
 ];
 
 const DEGREES = 180 / Math.PI;
+/** The mesh is flatter than a real face, and so understates a turn. */
+const DEPTH_GAIN = 1.2;
 
 /** The direction from the subject's right to their left. */
 function acrossFace(landmarks: Landmark[]): Landmark {
@@ -35,7 +37,7 @@ function acrossFace(landmarks: Landmark[]): Landmark {
 export function headAngles(landmarks: Landmark[]) {
 	const { x, y, z } = acrossFace(landmarks);
 	return {
-		headEulerY: Math.atan2(z, Math.hypot(x, y)) * DEGREES,
+		headEulerY: Math.atan2(z * DEPTH_GAIN, Math.hypot(x, y)) * DEGREES,
 		headEulerZ: -Math.atan2(y, x) * DEGREES,
 	};
 }

@@ -3,25 +3,21 @@ import { type Tensor, tidy } from "@tensorflow/tfjs-core";
 import { modelInput, rgbChannels } from "../modelInput";
 import { type Photo, pointInPhoto, square } from "../photo";
 import type { FaceSquare } from "./faceGeometry";
-import type { Landmark } from "./landmarks";
+import { type Landmark, squareAround } from "./landmarks";
 
 const INPUT = square(192);
 const CHANNELS = rgbChannels(0, 255);
 /** The model was trained with a quarter of the face's size around it. */
 const MARGIN = 1.5;
+/** How sure the model must be that it was given a face, on the first fit and on the last. */
+const HINT_OF_FACE = 0.05;
+const FACE_PRESENT = 0.5;
 
-export type Mesh = {
-	/** From 0 to 1: how sure the model is that it was given a face. */
-	presence: number;
-	landmarks: Landmark[];
-};
-
-/** FaceMesh's 468 landmarks, in pixels of the photo. */
-export function fitMesh(
+function fitOnce(
 	model: GraphModel,
 	photo: Photo,
 	{ centre, side, angle }: FaceSquare,
-): Mesh {
+) {
 	const region = { centre, angle, ...square(side * MARGIN) };
 	const [[presence], values] = tidy(() => {
 		const input = modelInput(photo.view(region, INPUT), CHANNELS);
@@ -36,4 +32,17 @@ export function fitMesh(
 		};
 	});
 	return { presence, landmarks };
+}
+
+/** FaceMesh's 468 landmarks in pixels of the photo, or null if it sees no face there. */
+export function fitLandmarks(
+	model: GraphModel,
+	photo: Photo,
+	face: FaceSquare,
+): Landmark[] | null {
+	const rough = fitOnce(model, photo, face);
+	if (rough.presence < HINT_OF_FACE) return null;
+	// The first fit centres and levels the face better than the detector does.
+	const exact = fitOnce(model, photo, squareAround(rough.landmarks));
+	return exact.presence >= FACE_PRESENT ? exact.landmarks : null;
 }

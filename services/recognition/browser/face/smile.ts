@@ -1,7 +1,7 @@
 import * as tf from "@tensorflow/tfjs-core";
 import { type Channel, modelInput } from "../modelInput";
-import { type Photo, square } from "../photo";
-import type { FaceSquare } from "./faceGeometry";
+import { type Photo, type Pixels, square } from "../photo";
+import { type FaceSquare, sigmoid } from "./faceGeometry";
 
 // face-api.js's expression network, written out so that its library and the second copy of
 // TensorFlow inside it stay out of the worker.
@@ -14,6 +14,13 @@ const CHANNELS: Channel[] = [
 const BLOCKS = ["dense0", "dense1", "dense2", "dense3"];
 /** Its place among neutral, happy, sad, angry, fearful, disgusted and surprised. */
 const HAPPY = 1;
+/** A faint smile can swing either way with the crop, so two are averaged. */
+const CROPS = [
+	{ share: 0.9, mirrored: false },
+	{ share: 1, mirrored: true },
+];
+/** Left alone, the network says 0% or 100% of nearly every face. */
+const TEMPERATURE = 2.5;
 
 function convolve(
 	weights: tf.NamedTensorMap,
@@ -45,21 +52,30 @@ function denseBlock(
 	return tf.relu(sum);
 }
 
+function happyLogOdds(weights: tf.NamedTensorMap, view: Pixels): number {
+	const logits = tf.tidy(() => {
+		const features = BLOCKS.reduce(
+			(x, block) => denseBlock(weights, block, x),
+			modelInput(view, CHANNELS),
+		);
+		const pooled = tf.mean(features, [1, 2]);
+		return tf
+			.add(tf.matMul(pooled, weights["fc/weights"]), weights["fc/bias"])
+			.dataSync();
+	});
+	const others = logits.filter((_, expression) => expression !== HAPPY);
+	return logits[HAPPY] - Math.max(...others);
+}
+
 export function smileProbability(
 	weights: tf.NamedTensorMap,
 	photo: Photo,
 	{ centre, side, angle }: FaceSquare,
 ): number {
-	const view = photo.view({ centre, angle, ...square(side) }, INPUT);
-	return tf.tidy(() => {
-		const features = BLOCKS.reduce(
-			(x, block) => denseBlock(weights, block, x),
-			modelInput(view, CHANNELS),
-		);
-		const logits = tf.add(
-			tf.matMul(tf.mean(features, [1, 2]), weights["fc/weights"]),
-			weights["fc/bias"],
-		);
-		return tf.softmax(logits).dataSync()[HAPPY];
-	});
+	let total = 0;
+	for (const { share, mirrored } of CROPS) {
+		const region = { centre, angle, mirrored, ...square(side * share) };
+		total += happyLogOdds(weights, photo.view(region, INPUT));
+	}
+	return sigmoid(total / CROPS.length / TEMPERATURE);
 }

@@ -36,11 +36,11 @@ function addResized(target: tf.Tensor4D, source: tf.Tensor4D): tf.Tensor4D {
 	);
 }
 
-/** For each of `THINGS`, its best raw score anywhere in the view, from 0 to 1. */
-export function scoreThings(
+/** For one place in the view after another, a score from 0 to 1 for each of `THINGS`. */
+export function scorePlaces(
 	weights: tf.NamedTensorMap,
 	view: Pixels,
-): number[] {
+): Float32Array {
 	let layer = 0;
 
 	function convolve(x: tf.Tensor4D, strides = 1): tf.Tensor4D {
@@ -83,10 +83,12 @@ export function scoreThings(
 		middle = addResized(middle, fine);
 		coarse = addResized(coarse, middle);
 
-		const best = [fine, middle, coarse]
-			.map((x) => tf.max(convolve(convolve(x)), [0, 1, 2]))
-			.reduce((a, b) => tf.maximum(a, b));
+		const cells = [fine, middle, coarse].map((x) => {
+			const head = convolve(convolve(x));
+			return tf.reshape(head, [-1, head.shape[3]]);
+		});
 		// The channels after the things describe boxes, which labels don't have.
-		return Array.from(tf.sigmoid(tf.slice(best, 0, THINGS.length)).dataSync());
+		const logits = tf.slice(tf.concat(cells), [0, 0], [-1, THINGS.length]);
+		return tf.sigmoid(logits).dataSync<"float32">();
 	});
 }
