@@ -15,11 +15,14 @@ export type FaceModels = Locators & {
 // In pixels of the face's side. Below these the models only guess.
 const MIN_SIDE_FOR_SMILE = 20;
 const MIN_SIDE_FOR_EYES = 30;
+/** From this many faces, each gets less time. */
+const CROWD = 12;
 
 function describe(
 	{ iris, expression }: FaceModels,
 	photo: Photo,
 	face: LocatedFace,
+	inCrowd: boolean,
 ): FaceFinding {
 	const { centre, side, landmarks } = face;
 	const eyeOpen = (eye: EyeSide) =>
@@ -32,7 +35,7 @@ function describe(
 		rightEyeOpenProb: eyeOpen("right"),
 		smilingProb:
 			side >= MIN_SIDE_FOR_SMILE
-				? smileProbability(expression, photo, face)
+				? smileProbability(expression, photo, face, inCrowd)
 				: null,
 		...(landmarks
 			? headAngles(landmarks)
@@ -41,7 +44,8 @@ function describe(
 }
 
 export function findFaces(models: FaceModels, photo: Photo): FaceFinding[] {
-	return locateFaces(models, photo).map((face) =>
-		describe(models, photo, face),
+	const faces = locateFaces(models, photo);
+	return faces.map((face) =>
+		describe(models, photo, face, faces.length >= CROWD),
 	);
 }

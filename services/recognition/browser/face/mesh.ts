@@ -2,7 +2,7 @@ import type { GraphModel } from "@tensorflow/tfjs-converter";
 import { type Tensor, tidy } from "@tensorflow/tfjs-core";
 import { modelInput, rgbChannels } from "../modelInput";
 import { type Photo, pointInPhoto, square } from "../photo";
-import type { FaceSquare } from "./faceGeometry";
+import { distance, type FaceSquare } from "./faceGeometry";
 import { type Landmark, squareAround } from "./landmarks";
 
 const INPUT = square(192);
@@ -12,6 +12,8 @@ const MARGIN = 1.5;
 /** How sure the model must be that it was given a face, on the first fit and on the last. */
 const HINT_OF_FACE = 0.05;
 const FACE_PRESENT = 0.5;
+/** As a share of the face's side, and in radians. */
+const FRAMING_TOLERANCE = 0.12;
 
 function fitOnce(
 	model: GraphModel,
@@ -34,6 +36,15 @@ function fitOnce(
 	return { presence, landmarks };
 }
 
+function isWellFramed(guess: FaceSquare, fitted: FaceSquare): boolean {
+	const errors = [
+		distance(guess.centre, fitted.centre) / fitted.side,
+		guess.side / fitted.side - 1,
+		guess.angle - fitted.angle,
+	];
+	return errors.every((error) => Math.abs(error) < FRAMING_TOLERANCE);
+}
+
 /** FaceMesh's 468 landmarks in pixels of the photo, or null if it sees no face there. */
 export function fitLandmarks(
 	model: GraphModel,
@@ -42,7 +53,10 @@ export function fitLandmarks(
 ): Landmark[] | null {
 	const rough = fitOnce(model, photo, face);
 	if (rough.presence < HINT_OF_FACE) return null;
-	// The first fit centres and levels the face better than the detector does.
-	const exact = fitOnce(model, photo, squareAround(rough.landmarks));
+	const framed = squareAround(rough.landmarks);
+	if (rough.presence >= FACE_PRESENT && isWellFramed(face, framed))
+		return rough.landmarks;
+	// The first fit centres and levels the face better than the detector did.
+	const exact = fitOnce(model, photo, framed);
 	return exact.presence >= FACE_PRESENT ? exact.landmarks : null;
 }

@@ -14,7 +14,7 @@ const CHANNELS: Channel[] = [
 const BLOCKS = ["dense0", "dense1", "dense2", "dense3"];
 /** Its place among neutral, happy, sad, angry, fearful, disgusted and surprised. */
 const HAPPY = 1;
-/** A faint smile can swing either way with the crop, so two are averaged. */
+/** A faint smile can swing either way with the crop, so two are averaged, but for a crowd. */
 const CROPS = [
 	{ share: 0.9, mirrored: false },
 	{ share: 1, mirrored: true },
@@ -71,11 +71,13 @@ export function smileProbability(
 	weights: tf.NamedTensorMap,
 	photo: Photo,
 	{ centre, side, angle }: FaceSquare,
+	inCrowd: boolean,
 ): number {
+	const crops = inCrowd ? CROPS.slice(0, 1) : CROPS;
 	let total = 0;
-	for (const { share, mirrored } of CROPS) {
+	for (const { share, mirrored } of crops) {
 		const region = { centre, angle, mirrored, ...square(side * share) };
 		total += happyLogOdds(weights, photo.view(region, INPUT));
 	}
-	return sigmoid(total / CROPS.length / TEMPERATURE);
+	return sigmoid(total / crops.length / TEMPERATURE);
 }
