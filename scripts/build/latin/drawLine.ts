@@ -46,19 +46,19 @@ export function openFonts(): Font[] {
 export async function drawLine(
 	dice: Dice,
 	font: Font,
-	text: string,
-	neighbour: string,
+	[text, neighbour]: string[],
+	worn: boolean,
 ): Promise<DrawnLine> {
-	const size = LINE_HEIGHT / dice.between(1.05, 1.7);
+	const size = LINE_HEIGHT / dice.between(1.2, 1.85);
 	const style = {
 		size,
-		squeeze: dice.between(0.8, 1.15),
+		squeeze: dice.between(0.75, 1.15),
 		tracking: dice.pick([0, 0, 0, -0.02, 0.05, 0.12]),
 	};
-	const baseline = LINE_HEIGHT / 2 + size * dice.between(0.24, 0.42);
+	const baseline = LINE_HEIGHT / 2 + size * dice.between(0.28, 0.42);
 	const line = typeset(dice, font, text, style);
 	const steps = Math.ceil(line.width / STEP_WIDTH + dice.between(0, 1.5));
-	const pitch = size * dice.between(1.1, 1.9);
+	const pitch = size * dice.between(1.05, 1.7);
 	const other = typeset(dice, font, neighbour, style).outlines;
 	const rows = [
 		[line.outlines, 0],
@@ -69,14 +69,14 @@ export async function drawLine(
 		? `<rect y="${baseline + size * dice.between(0.1, 0.3)}" width="9999" height="2"/>`
 		: "";
 
-	const zoom = dice.between(0.36, 1);
+	const zoom = worn ? dice.between(0.26, 0.5) : dice.between(0.36, 1);
 	const width = Math.round(steps * STEP_WIDTH * zoom);
 	const height = Math.round(LINE_HEIGHT * zoom);
 	const svg = `<svg width="${width}" height="${height}" viewBox="0 0 ${steps * STEP_WIDTH} ${LINE_HEIGHT}" preserveAspectRatio="none">
 		${rows.map(([outlines, drop]) => `<path transform="translate(0 ${baseline + drop})" d="${outlines}"/>`).join("")}${rule}</svg>`;
 	const coverage = await sharp(Buffer.from(svg))
 		.blur({
-			sigma: dice.between(0.3, 0.4 + zoom),
+			sigma: worn ? 0.35 : dice.between(0.3, 0.4 + zoom),
 			precision: "float",
 			minAmplitude: 0.01,
 		})
@@ -84,7 +84,7 @@ export async function drawLine(
 		.raw()
 		.toBuffer();
 	return {
-		image: { width, height, data: print(dice, coverage) },
+		image: { width, height, data: print(dice, coverage, worn) },
 		steps,
 		characters: line.characters,
 	};
@@ -120,18 +120,23 @@ function typeset(
 	return { outlines, characters, width: x };
 }
 
-function print(dice: Dice, coverage: Uint8Array): Uint8ClampedArray {
+function print(
+	dice: Dice,
+	coverage: Uint8Array,
+	worn: boolean,
+): Uint8ClampedArray {
 	const colour = (low: number, high: number) => {
 		const grey = dice.between(low, high);
 		return [0, 1, 2].map(() => grey + dice.between(-15, 15));
 	};
 	const colours = [colour(170, 280), colour(-20, 100)];
 	const [paper, ink] = dice.happens(0.15) ? colours.reverse() : colours;
-	const grain = dice.pick([0, 0.05, 0.1, 0.25]);
+	const grain = worn
+		? dice.between(0.1, 0.35)
+		: dice.pick([0, 0.05, 0.1, 0.25]);
 	// A hard edge with a low or a high threshold is a scanner's spread or broken ink.
-	const [hardness, threshold] = dice.happens(0.2)
-		? [5, dice.between(0.25, 0.5)]
-		: [1, 0.5];
+	const [hardness, threshold] =
+		worn || dice.happens(0.15) ? [5, dice.between(0.3, 0.55)] : [1, 0.5];
 	const data = new Uint8ClampedArray(4 * coverage.length);
 	coverage.forEach((covered, at) => {
 		const share =

@@ -26,7 +26,8 @@ export function labelSteps(
 						baseOf(character.text) === baseOf(text),
 				)
 			: undefined;
-		if (letter) return markOf(letter.text);
+		if (letter && distance(letter) - distance(near[0]) < SLACK)
+			return markOf(letter.text);
 		const [under] = near;
 		if (!under) return "";
 		const special = (character: DrawnCharacter) =>
@@ -43,8 +44,10 @@ export function labelSteps(
 			near.some((character) => special(character) && distance(character) < 0.4)
 		)
 			return undefined;
-		if (markOf(under.text)) return text.trim() ? markOf(under.text) : undefined;
-		return near.some((character) => markOf(character.text)) ? undefined : "";
+		if (markOf(under.text)) return markOf(under.text);
+		return text.trim() && near.some((character) => markOf(character.text))
+			? undefined
+			: "";
 	});
 }
 

@@ -23,6 +23,7 @@ export type Course = {
 export type Lesson = { features: Float32Array; classes: number[] };
 
 const LINE_LENGTH = 24;
+const WORN_SHARE = 0.2;
 
 async function lessonsFor(
 	{ kernels, reader, alphabet, words }: Course,
@@ -33,12 +34,14 @@ async function lessonsFor(
 	const lessons: Lesson[] = [];
 	for (const line of lines) {
 		const dice = diceFrom(line);
-		const text = () => sampleText(dice, words, LINE_LENGTH);
+		// Worn print has no accents, so that the head learns not to see them in blots and gaps.
+		const worn = dice.happens(WORN_SHARE);
+		const text = () => sampleText(dice, words, LINE_LENGTH, worn);
 		const { image, steps, characters } = await drawLine(
 			dice,
 			fonts[line % fonts.length],
-			text(),
-			text(),
+			[text(), text()],
+			worn,
 		);
 		const { width, height } = image;
 		const whole = {

@@ -1,8 +1,8 @@
 import { MARKS } from "@/services/recognition/browser/text/latinSigns";
 import type { Dice } from "./dice";
 
-const ACCENTED = [..."àèìòùáéíóúýśćńâêîôûãõññäëïöüååčšžěřççşąę"];
-const LETTERS = [..."ßßßæœøøł"];
+const ACCENTED = [..."àèìòùáééííóúýśćńâêîîôãõäëïöåčšžěřççşąę"];
+const LETTERS = [..."ßßßüüüññûæœøł"];
 const CURRENCIES = [..."££££€€€€$$¥¢"];
 const OPENERS = [..."««¿¿¡¡§©®(\"'“‘[<#*@-"];
 const CLOSERS = [..."»»®½½.,.,:;!?)\"'”’]>%&/*-"];
@@ -12,10 +12,11 @@ export function sampleText(
 	dice: Dice,
 	words: string[],
 	length: number,
+	plain: boolean,
 ): string {
 	let text = "";
 	while (text.length < length)
-		text += `${dice.happens(0.25) ? amount(dice) : word(dice, words)} `;
+		text += `${dice.happens(0.25) ? amount(dice) : word(dice, words, plain)} `;
 	return text.trim();
 }
 
@@ -23,7 +24,10 @@ function amount(dice: Dice): string {
 	const digits = dice
 		.between(0, dice.pick([10, 10, 100]))
 		.toFixed(dice.pick([0, 0, 2]));
-	const number = digits.replace(".", dice.pick("..,"));
+	// Ø stands for a slashed zero, which must not be taken for a letter.
+	const number = digits
+		.replace(".", dice.pick("..,"))
+		.replaceAll("0", dice.pick("00Ø"));
 	const sign = dice.happens(0.8)
 		? dice.pick(CURRENCIES)
 		: dice.pick("EfLCFex1");
@@ -35,19 +39,23 @@ function amount(dice: Dice): string {
 	]);
 }
 
-function word(dice: Dice, words: string[]): string {
-	const richness = dice.pick([0, 0.4, 0.6, 0.8]);
+function word(dice: Dice, words: string[], plain: boolean): string {
+	const richness = plain ? 0 : dice.pick([0, 0.5, 0.7, 0.8]);
 	const letters = [...dice.pick(words).slice(0, dice.between(2, 9))].map(
 		(letter) => {
 			if (!dice.happens(richness)) return letter;
-			if (dice.happens(0.2)) return dice.pick(LETTERS);
+			if (dice.happens(0.3)) return dice.pick(LETTERS);
 			const mark = dice.pick(MARKS);
 			return dice.pick(
 				ACCENTED.filter((accented) => accented.normalize("NFD").endsWith(mark)),
 			);
 		},
 	);
-	const capitals = dice.pick([0, 0, 1, 1, letters.length]);
+	const capitals = dice.pick(
+		richness
+			? [0, 0, 1, 1, letters.length]
+			: [0, 1, letters.length, letters.length],
+	);
 	const cased = letters.map((letter, at) =>
 		at < capitals && letter !== "ß" ? letter.toUpperCase() : letter,
 	);

@@ -3,7 +3,7 @@ import type { Grid } from "./network/runtime";
 /** The chance of each likely character at one step along a line. "" is the blank. */
 export type Chances = Map<string, number>;
 
-const LEAST_CHANCE = 0.0005;
+const LEAST_CHANCE = 0.0001;
 
 /** One softmax for each step. Classes that share a name share its chance. */
 export function chancesOf(

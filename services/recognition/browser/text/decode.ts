@@ -1,7 +1,9 @@
 import { addChance, type Chances, likeliest } from "./chances";
 import type { Spelling } from "./spelling";
 
-const BEAM = 16;
+const BEAM = 12;
+/** French and Italian l', which is not I'll, I'm, I've or I'd. */
+const ELIDED_ARTICLE = /(?<=^| )[I1](?=['’](?!ll|ve)\p{Ll}{2})/gu;
 /** Many fonts draw these alike, so the reader's certainty about them is not believed. */
 const TWINS: Record<string, string> = {
 	"0": "Oo",
@@ -12,6 +14,11 @@ const TWINS: Record<string, string> = {
 	"1": "lI",
 };
 const TWIN_SHARE = 0.04;
+/** Keeps spelling from dropping a hyphen or an apostrophe to make one word of two. */
+const SEPARATOR_BOOST = 10;
+/** An f can pass for £, but an amount does not start with a letter. */
+const SIGN_THEN_LETTER = /[£€]\p{L}/u;
+const SIGN_THEN_LETTER_COST = 4;
 const IN_RUN = /[\p{L}\p{N}]/u;
 
 /** A text so far, with the chance of all paths to it that end in a blank, and in its last character. */
@@ -19,19 +26,23 @@ type Prefix = {
 	text: string;
 	run: string;
 	cost: number;
+	runCost: number;
 	blank: number;
 	held: number;
 };
 
 /** CTC prefix beam search, in which spelling settles what the reader doubts. */
 export function decodeText(steps: Chances[], spelling: Spelling): string {
-	let beam: Prefix[] = [{ text: "", run: "", cost: 0, blank: 1, held: 0 }];
+	let beam: Prefix[] = [
+		{ text: "", run: "", cost: 0, runCost: 0, blank: 1, held: 0 },
+	];
 	for (const chances of steps) beam = advance(beam, widen(chances), spelling);
 	const final = (prefix: Prefix) =>
-		worth(prefix) * Math.exp(-spelling(prefix.run));
+		worth(prefix) * Math.exp(prefix.runCost - spelling.whole(prefix.run));
 	return beam
 		.reduce((best, prefix) => (final(prefix) > final(best) ? prefix : best))
-		.text.trim();
+		.text.trim()
+		.replace(ELIDED_ARTICLE, "l");
 }
 
 /** The mean chance of the characters on the likeliest path. */
@@ -40,13 +51,14 @@ export function confidenceOf(steps: Chances[]): number {
 	return inked.reduce((sum, [, chance]) => sum + chance / inked.length, 0);
 }
 
-const worth = ({ blank, held, cost }: Prefix) =>
-	(blank + held) * Math.exp(-cost);
+const worth = ({ blank, held, cost, runCost }: Prefix) =>
+	(blank + held) * Math.exp(-cost - runCost);
 
 function widen(chances: Chances): Chances {
 	const widened: Chances = new Map();
 	for (const [text, chance] of chances) {
-		addChance(widened, text, chance);
+		const separates = text.trim() !== "" && chance > 0.5 && !IN_RUN.test(text);
+		addChance(widened, text, separates ? chance * SEPARATOR_BOOST : chance);
 		if (chance > 0.5)
 			for (const twin of TWINS[text] ?? "")
 				addChance(widened, twin, chance * TWIN_SHARE);
@@ -66,8 +78,16 @@ function advance(
 		const grown = next.get(text + character) ?? {
 			text: text + character,
 			...(IN_RUN.test(character)
-				? { run: run + character, cost }
-				: { run: "", cost: cost + spelling(run) }),
+				? {
+						run: run + character,
+						cost:
+							cost +
+							(SIGN_THEN_LETTER.test(text.slice(-1) + character)
+								? SIGN_THEN_LETTER_COST
+								: 0),
+						runCost: spelling.start(run + character),
+					}
+				: { run: "", cost: cost + spelling.whole(run), runCost: 0 }),
 			blank: 0,
 			held: 0,
 		};

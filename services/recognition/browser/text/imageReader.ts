@@ -1,7 +1,7 @@
+import { clamp } from "@/domain/geometry";
 import type { Band, MapPlan } from "./bands";
 import { chancesOf } from "./chances";
 import { confidenceOf, decodeText } from "./decode";
-import { fitToInk } from "./inkFit";
 import { HEAD_CLASSES, withLatinSigns } from "./latinSigns";
 import { detectText } from "./network/detector";
 import {
@@ -22,15 +22,21 @@ export type Models = {
 	alphabet: string[];
 	spelling: Spelling;
 };
-export type Reading = { strip: Strip; text: string; confidence: number };
+/** `text` has only the accents that are beyond doubt, and `accented` all that are likely. */
+export type Reading = {
+	strip: Strip;
+	text: string;
+	accented: string;
+	confidence: number;
+};
 
 const IMAGENET_MEANS = [123.675, 116.28, 103.53];
 const IMAGENET_SPREADS = [58.395, 57.12, 57.375];
 const MID_GREY = [127.5, 127.5, 127.5];
-const STRETCH = 1;
-const FIT = 0;
-const PAD = 0;
-const TALL = 1;
+const PLAIN_ODDS = 0.02;
+const ACCENTED_ODDS = 1;
+/** About 300 characters. It bounds the time that a misread rule or border can take. */
+const MAX_STEPS = 700;
 
 export function detectBand(
 	{ detector }: Models,
@@ -69,27 +75,20 @@ export function readStrip(
 	image: Pixels,
 	strip: Strip,
 ): Reading {
-	const ink = FIT ? fitToInk(image, strip) : undefined;
-	const v = ink ? { ...ink, height: ink.height * FIT } : strip;
-	const view = {
-		...v,
-		length: v.length + PAD * v.height,
-		height: v.height * TALL,
-	};
-	const steps = Math.max(
-		2,
-		Math.round(
-			(STRETCH * LINE_HEIGHT * view.length) / view.height / STEP_WIDTH,
-		),
+	const steps = Math.round(
+		(LINE_HEIGHT * strip.length) / strip.height / STEP_WIDTH,
 	);
-	const { logits, features } = scoreLine(reader, lineInput(image, view, steps));
-	const chances = withLatinSigns(
-		chancesOf(logits, alphabet),
-		chancesOf(scoreLatin(latinHead, features), HEAD_CLASSES),
+	const { logits, features } = scoreLine(
+		reader,
+		lineInput(image, strip, clamp(steps, 2, MAX_STEPS)),
 	);
+	const own = chancesOf(logits, alphabet);
+	const head = chancesOf(scoreLatin(latinHead, features), HEAD_CLASSES);
+	const plain = withLatinSigns(own, head, PLAIN_ODDS);
 	return {
 		strip,
-		text: decodeText(chances, spelling),
-		confidence: confidenceOf(chances),
+		text: decodeText(plain, spelling),
+		accented: decodeText(withLatinSigns(own, head, ACCENTED_ODDS), spelling),
+		confidence: confidenceOf(plain),
 	};
 }

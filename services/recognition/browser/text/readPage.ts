@@ -14,6 +14,11 @@ export type ReadStrips = (strips: Strip[]) => Promise<Reading[]>;
 
 const SAMPLE_LINES = 4;
 const SURE = 0.9;
+const BEYOND_DOUBT = 0.96;
+const TALL = 0.67;
+const CLOSER = 0.8;
+const INK_MARGIN = 0.25;
+const ACCENTED_SHARE = 0.01;
 const MIN_CONFIDENCE = 0.7;
 /** How much more a turned reading must convince than the one that it replaces. */
 const CLEARLY_BETTER = 1.3;
@@ -47,9 +52,25 @@ export async function readPage(
 	const rest = await read(
 		strips.slice(SAMPLE_LINES).map((strip) => turnStrip(strip, quarters)),
 	);
-	return (await retryTurned([...sample, ...rest], read))
-		.filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
-		.map(({ text, strip }) => ({ text, corners: stripCorners(strip) }));
+	const readings = (await lookAgain([...sample, ...rest], read)).filter(
+		({ text, confidence }) => text && confidence >= MIN_CONFIDENCE,
+	);
+	const wording = usesAccents(readings) ? "accented" : "text";
+	return readings.map((reading) => ({
+		text: reading[wording],
+		corners: stripCorners(inkOf(reading.strip)),
+	}));
+}
+
+/** Faint accents are believed only on a page that has clear ones: elsewhere they are specks. */
+function usesAccents(readings: Reading[]): boolean {
+	const letters = readings
+		.filter(({ confidence }) => confidence >= SURE)
+		.flatMap(({ text }) => text.match(/\p{L}/gu) ?? []);
+	return (
+		letters.filter((letter) => letter > "z").length >
+		letters.length * ACCENTED_SHARE
+	);
 }
 
 async function findWayUp(strips: Strip[], angle: number, read: ReadStrips) {
@@ -63,29 +84,56 @@ async function findWayUp(strips: Strip[], angle: number, read: ReadStrips) {
 		: { quarters: 0, sample };
 }
 
-/** A line can run its own way, as an axis label does. */
-async function retryTurned(
+/** Other ways to read a line, each with how much more it must convince than the first reading. */
+function secondLooks({
+	strip,
+	confidence,
+}: Reading): { strip: Strip; margin: number }[] {
+	const turned = (quarters: number) => ({
+		strip: turnStrip(strip, quarters),
+		margin: CLEARLY_BETTER,
+	});
+	// A tall region is a lone 1 or I, or a line that runs its own way, as an axis label does.
+	if (elongation(strip) < TALL) return [turned(1), turned(3)];
+	if (confidence >= BEYOND_DOUBT) return [];
+	// A closer crop separates narrow letters, and leaves out the lines above and below.
+	const closer = {
+		strip: { ...strip, height: strip.height * CLOSER },
+		margin: 1,
+	};
+	return confidence < MIN_CONFIDENCE && elongation(strip) > 2
+		? [closer, turned(2)]
+		: [closer];
+}
+
+async function lookAgain(
 	readings: Reading[],
 	read: ReadStrips,
 ): Promise<Reading[]> {
-	const retries = readings.flatMap(({ strip, confidence }, at) => {
-		const turns =
-			elongation(strip) < 0.67
-				? [1, 3]
-				: confidence < MIN_CONFIDENCE && elongation(strip) > 2
-					? [2]
-					: [];
-		return turns.map((quarters) => ({ at, strip: turnStrip(strip, quarters) }));
-	});
+	const looks = readings.flatMap((reading, at) =>
+		secondLooks(reading).map((look) => ({ ...look, at })),
+	);
+	const retries = await read(looks.map(({ strip }) => strip));
 	const best = [...readings];
-	(await read(retries.map(({ strip }) => strip))).forEach((retry, index) => {
-		const { at } = retries[index];
-		const bar = Math.max(
-			2,
-			CLEARLY_BETTER * evidence([readings[at]]),
-			evidence([best[at]]),
-		);
-		if (evidence([retry]) > bar) best[at] = retry;
-	});
+	for (const [index, { at, margin }] of looks.entries()) {
+		const first = evidence([readings[at]]);
+		const turned = margin > 1;
+		// One or two characters look like something from any side.
+		const bar = Math.max(turned ? 2 : 0, margin * first, evidence([best[at]]));
+		if (evidence([retries[index]]) > bar)
+			best[at] = turned
+				? retries[index]
+				: { ...retries[index], strip: readings[at].strip };
+	}
 	return best;
+}
+
+/** The reader wants a margin around the ink, which the reported box leaves out. */
+function inkOf(strip: Strip): Strip {
+	const margin = INK_MARGIN * Math.min(strip.height, strip.length);
+	return {
+		...strip,
+		length: strip.length - margin,
+		height: strip.height - margin,
+	};
 }

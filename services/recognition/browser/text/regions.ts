@@ -11,7 +11,7 @@ const MIN_CELLS = 9;
 const MIN_ELONGATION = 2.5;
 const MIN_CURLED_ELONGATION = 12;
 /** The detector marks a line shrunk by a multiple of its area over its perimeter. */
-const GROWTH = 2.2;
+const GROWTH = 2.1;
 
 /** A strip around each line that the map shows, in image pixels. */
 export function findStrips(map: TextMap): Strip[] {

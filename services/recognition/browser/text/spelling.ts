@@ -15,25 +15,39 @@ const NUMBER = /^\d*$/;
 const NUMBER_WITH_UNIT = /^\d+[a-np-z][a-z]{0,2}$/i;
 const ODD_CASE = /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/u;
 
-/** How unlikely a run of letters and digits is to have been printed. */
-export type Spelling = (run: string) => number;
+/** How unlikely a run of letters and digits is to have been printed: as it is, or as a word's start. */
+export type Spelling = Record<"whole" | "start", (run: string) => number>;
 
 export function spellingOf(lists: WordLists): Spelling {
-	const rarities = new Map<string, number>();
-	lists.forEach((words, rarity) => {
-		for (const word of words) rarities.set(word, rarity);
+	const words = new Map<string, number>();
+	const starts = new Map<string, number>();
+	lists.forEach((list, rarity) => {
+		for (const word of list) {
+			if (!words.has(word)) words.set(word, rarity);
+			for (
+				let end = word.length;
+				end > 0 && !starts.has(word.slice(0, end));
+				end--
+			)
+				starts.set(word.slice(0, end), rarity);
+		}
 	});
-	return (run) => {
-		if (NUMBER.test(run)) return 0;
-		if (NUMBER_WITH_UNIT.test(run)) return UNIT_COST;
-		const rarity = rarities.get(run.toLowerCase());
-		const caseCost = ODD_CASE.test(run) ? ODD_CASE_COST : 0;
-		if (rarity !== undefined) return caseCost + rarity * RARITY_COST;
-		return (
-			caseCost +
-			UNKNOWN_COST +
-			UNKNOWN_LETTER_COST * run.length +
-			(WORD.test(run) ? 0 : MIXED_COST)
-		);
+	return {
+		whole: (run) => costOf(run, words),
+		start: (run) => costOf(run, starts),
 	};
+}
+
+function costOf(run: string, rarities: Map<string, number>): number {
+	if (NUMBER.test(run)) return 0;
+	if (NUMBER_WITH_UNIT.test(run)) return UNIT_COST;
+	const rarity = rarities.get(run.toLowerCase());
+	const caseCost = ODD_CASE.test(run) ? ODD_CASE_COST : 0;
+	if (rarity !== undefined) return caseCost + rarity * RARITY_COST;
+	return (
+		caseCost +
+		UNKNOWN_COST +
+		UNKNOWN_LETTER_COST * run.length +
+		(WORD.test(run) ? 0 : MIXED_COST)
+	);
 }
