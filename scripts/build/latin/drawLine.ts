@@ -1,6 +1,6 @@
-import { readdirSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { type Font, openSync } from "fontkit";
+import { create, type Font } from "fontkit";
 import sharp from "sharp";
 import {
 	LINE_HEIGHT,
@@ -38,7 +38,7 @@ export function openFonts(): Font[] {
 		return readdirSync(folder, { recursive: true, encoding: "utf8" })
 			.filter((file) => FACES.test(file))
 			.sort()
-			.map((file) => openSync(path.join(folder, file)) as Font);
+			.map((file) => create(readFileSync(path.join(folder, file))) as Font);
 	});
 }
 

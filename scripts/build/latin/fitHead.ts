@@ -11,7 +11,7 @@ const WINDOW = 3;
 const UPDATES = 2000;
 const BATCH = 96;
 const RATE = 0.003;
-const DECAY = 0.5;
+const DECAY = 0.3;
 /** Most steps are plain and teach little, so only this share of them is drawn. */
 const PLAIN_SHARE = 0.35;
 

@@ -1,8 +1,8 @@
 import { MARKS } from "@/services/recognition/browser/text/latinSigns";
 import type { Dice } from "./dice";
 
-const ACCENTED = [..."àèìòùáééííóúýśćńâêîîôãõäëïöåčšžěřççşąę"];
-const LETTERS = [..."ßßßüüüññûæœøł"];
+const ACCENTED = [..."ààèèìòùáééíííóúýśćńâêîîôãõääëïööåčšžěřççşąę"];
+const LETTERS = [..."ßßßüüüññûææœœøøøł"];
 const CURRENCIES = [..."££££€€€€$$¥¢"];
 const OPENERS = [..."««¿¿¡¡§©®(\"'“‘[<#*@-"];
 const CLOSERS = [..."»»®½½.,.,:;!?)\"'”’]>%&/*-"];

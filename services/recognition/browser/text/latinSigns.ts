@@ -19,7 +19,7 @@ const RARE_ODDS = 0.1;
 const CURRENCY_ODDS = 0.5;
 const SIGN_EDGE = 0.25;
 /** The head's share of the vote on a space. The reader, trained mostly on Chinese, misses many. */
-const SPACE_VOTE = 0.7;
+const SPACE_VOTE = 0.5;
 const SPACE_ODDS = 2;
 
 type Odds = (character: string) => number;

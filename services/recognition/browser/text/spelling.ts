@@ -3,10 +3,10 @@ export type WordLists = string[][];
 
 // Costs are in nats, like the reader's own doubt, so they settle close calls and no others.
 const RARITY_COST = 0.4;
-const UNKNOWN_COST = 2.5;
-const UNKNOWN_LETTER_COST = 0.15;
-const MIXED_COST = 2.5;
-const UNIT_COST = 2;
+const UNKNOWN_COST = 1.5;
+const UNKNOWN_LETTER_COST = 0.1;
+const MIXED_COST = 3;
+const UNIT_COST = 1.5;
 const ODD_CASE_COST = 2;
 
 const WORD = /^\p{L}+$/u;

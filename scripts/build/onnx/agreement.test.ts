@@ -1,0 +1,13 @@
+import { execFileSync } from "node:child_process";
+
+// In a process of its own, as Jest cannot load the compiler's ES modules.
+test("the kernels give the chances that onnxruntime gives", () => {
+	const printed = execFileSync(
+		process.execPath,
+		["--import", "tsx", "scripts/build/onnx/agreement.ts"],
+		{ encoding: "utf8" },
+	);
+	const { detector, reader } = JSON.parse(printed);
+	expect(detector).toBeLessThan(0.03);
+	expect(reader).toBeLessThan(0.03);
+}, 120_000);
