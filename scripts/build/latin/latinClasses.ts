@@ -1,8 +1,13 @@
 import type { FloatLayer } from "../onnx/foldLayers";
 
-const LATIN = /^[\x20-\x7e\u00a1-\u017f‘’“”—•™…≤≥]+$/;
+const LATIN = /^[\x20-\x7e\u00a1-\u017f—•™…≤≥]+$/;
 /** Characters of the Chinese dictionary that the reader gives for Latin ones. */
 const LOOK_ALIKES: Record<string, string> = {
+	// Quotes are all straight: the reader mixes the kinds, and apart each would lose to the blank.
+	"‘": "'",
+	"’": "'",
+	"“": '"',
+	"”": '"',
 	"。": ".",
 	"、": ",",
 	"∶": ":",

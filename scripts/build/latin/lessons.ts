@@ -29,7 +29,10 @@ async function lessonsFor(
 	{ kernels, reader, alphabet, words }: Course,
 	lines: number[],
 ): Promise<Lesson[]> {
-	const network = new Network(new WebAssembly.Module(kernels), reader);
+	const network = new Network(
+		(await WebAssembly.instantiate(kernels)).instance,
+		reader,
+	);
 	const fonts = openFonts();
 	const lessons: Lesson[] = [];
 	for (const line of lines) {

@@ -26,7 +26,9 @@ const MID_GREY = [127.5, 127.5, 127.5];
 
 async function main(): Promise<void> {
 	env.wasm.numThreads = 1;
-	const kernels = new WebAssembly.Module(await compileKernels());
+	const { instance: kernels } = await WebAssembly.instantiate(
+		await compileKernels(),
+	);
 	const { image } = await drawLine(
 		diceFrom(1),
 		openFonts()[0],

@@ -1,5 +1,6 @@
 import type { Size } from "@/domain/geometry";
 import { DETECTOR_GRID } from "./network/detector";
+import { pointIn, type Strip } from "./strip";
 
 /** Rows of the text map that one worker computes. Only those from `keepFrom` to `keepTo` are used. */
 export type Band = {
@@ -8,21 +9,37 @@ export type Band = {
 	keepFrom: number;
 	keepTo: number;
 };
-export type MapPlan = Size & { scale: number; bands: Band[] };
+/** `frame` is the part of the image that the map covers, with `scale` pixels to a cell. */
+export type MapPlan = Size & { scale: number; frame: Strip; bands: Band[] };
 
 /** Context either side of a seam. */
 const MARGIN = 32;
 /** Bounds a worker's memory, which is about 160 bytes a cell. */
-const MAX_BAND_CELLS = 350_000;
+const MAX_BAND_CELLS = 260_000;
 const MIN_BAND_ROWS = 128;
 
 const toGrid = (cells: number) =>
 	Math.ceil(cells / DETECTOR_GRID) * DETECTOR_GRID;
 
-/** Shares the detection of an image, shrunk by `scale`, among the workers. */
-export function planMap(image: Size, scale: number, workers: number): MapPlan {
-	const width = toGrid(image.width / scale);
-	const height = toGrid(image.height / scale);
+/** Shares the detection of an image, shrunk by `scale` and levelled from `angle`, among the workers. */
+export function planMap(
+	image: Size,
+	scale: number,
+	angle: number,
+	workers: number,
+): MapPlan {
+	const cos = Math.abs(Math.cos(angle));
+	const sin = Math.abs(Math.sin(angle));
+	const width = toGrid((image.width * cos + image.height * sin) / scale);
+	const height = toGrid((image.width * sin + image.height * cos) / scale);
+	const centre = { x: image.width / 2, y: image.height / 2 };
+	const frame = {
+		centre,
+		length: width * scale,
+		height: height * scale,
+		angle,
+		sag: 0,
+	};
 	const rounds = Math.ceil((width * height) / MAX_BAND_CELLS / workers);
 	const rows = Math.max(MIN_BAND_ROWS, toGrid(height / (rounds * workers)));
 	const bands: Band[] = [];
@@ -36,5 +53,15 @@ export function planMap(image: Size, scale: number, workers: number): MapPlan {
 			keepTo,
 		});
 	}
-	return { width, height, scale, bands };
+	return { width, height, scale, frame, bands };
+}
+
+/** Takes a strip measured from the frame's top left to where it lies in the image. */
+export function placeInImage({ frame }: MapPlan, strip: Strip): Strip {
+	const { x, y } = strip.centre;
+	return {
+		...strip,
+		centre: pointIn(frame, x - frame.length / 2, y - frame.height / 2),
+		angle: strip.angle + frame.angle,
+	};
 }

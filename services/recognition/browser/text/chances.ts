@@ -12,20 +12,26 @@ export function chancesOf(
 ): Chances[] {
 	return Array.from({ length: width }, (_, step) => {
 		const chances: Chances = new Map();
-		softmax(
+		const shares = softmax(
 			values.subarray(step * channels, step * channels + names.length),
-		).forEach((chance, at) => {
-			if (chance > LEAST_CHANCE) addChance(chances, names[at], chance);
-		});
+		);
+		for (let at = 0; at < shares.length; at++)
+			if (shares[at] > LEAST_CHANCE) addChance(chances, names[at], shares[at]);
 		return chances;
 	});
 }
 
 export function softmax(logits: Float32Array): Float32Array {
-	const peak = Math.max(...logits);
-	const shares = logits.map((logit) => Math.exp(logit - peak));
-	const total = shares.reduce((sum, share) => sum + share);
-	return shares.map((share) => share / total);
+	const shares = new Float32Array(logits.length);
+	let peak = -Infinity;
+	let total = 0;
+	for (let at = 0; at < logits.length; at++) peak = Math.max(peak, logits[at]);
+	for (let at = 0; at < logits.length; at++) {
+		shares[at] = Math.exp(logits[at] - peak);
+		total += shares[at];
+	}
+	for (let at = 0; at < logits.length; at++) shares[at] /= total;
+	return shares;
 }
 
 export function addChance(

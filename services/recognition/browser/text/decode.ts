@@ -1,9 +1,9 @@
 import { addChance, type Chances, likeliest } from "./chances";
 import type { Spelling } from "./spelling";
 
-const BEAM = 12;
+const BEAM = 6;
 /** French and Italian l', which is not I'll, I'm, I've or I'd. */
-const ELIDED_ARTICLE = /(?<=^| )[I1](?=['’](?!ll|ve)\p{Ll}{2})/gu;
+const ELIDED_ARTICLE = /(?<=^| )[I1](?='(?!ll|ve)\p{Ll}{2})/gu;
 /** Many fonts draw these alike, so the reader's certainty about them is not believed. */
 const TWINS: Record<string, string> = {
 	"0": "Oo",
@@ -42,7 +42,8 @@ export function decodeText(steps: Chances[], spelling: Spelling): string {
 	return beam
 		.reduce((best, prefix) => (final(prefix) > final(best) ? prefix : best))
 		.text.trim()
-		.replace(ELIDED_ARTICLE, "l");
+		.replace(ELIDED_ARTICLE, "l")
+		.replace(/^·/, "•");
 }
 
 /** The mean chance of the characters on the likeliest path. */

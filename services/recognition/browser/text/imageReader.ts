@@ -1,6 +1,6 @@
 import { clamp } from "@/domain/geometry";
-import type { Band, MapPlan } from "./bands";
-import { chancesOf } from "./chances";
+import { type Band, type MapPlan, placeInImage } from "./bands";
+import { chancesOf, likeliest } from "./chances";
 import { confidenceOf, decodeText } from "./decode";
 import { HEAD_CLASSES, withLatinSigns } from "./latinSigns";
 import { detectText } from "./network/detector";
@@ -41,16 +41,20 @@ const MAX_STEPS = 700;
 export function detectBand(
 	{ detector }: Models,
 	image: Pixels,
-	{ width, scale }: MapPlan,
+	plan: MapPlan,
 	band: Band,
 ): Uint8Array {
-	const view = {
-		centre: { x: (width / 2) * scale, y: (band.top + band.height / 2) * scale },
-		length: width * scale,
+	const { width, scale, frame } = plan;
+	const centre = {
+		x: frame.length / 2,
+		y: (band.top + band.height / 2) * scale,
+	};
+	const view = placeInImage(plan, {
+		...frame,
+		centre,
 		height: band.height * scale,
 		angle: 0,
-		sag: 0,
-	};
+	});
 	const sampled = sampleStrip(image, view, { width, height: band.height });
 	const chances = detectText(
 		detector,
@@ -85,10 +89,14 @@ export function readStrip(
 	const own = chancesOf(logits, alphabet);
 	const head = chancesOf(scoreLatin(latinHead, features), HEAD_CLASSES);
 	const plain = withLatinSigns(own, head, PLAIN_ODDS);
+	const text = decodeText(plain, spelling);
+	const mayBeAccented = head.some((chances) => likeliest(chances)[0].trim());
 	return {
 		strip,
-		text: decodeText(plain, spelling),
-		accented: decodeText(withLatinSigns(own, head, ACCENTED_ODDS), spelling),
+		text,
+		accented: mayBeAccented
+			? decodeText(withLatinSigns(own, head, ACCENTED_ODDS), spelling)
+			: text,
 		confidence: confidenceOf(plain),
 	};
 }

@@ -73,6 +73,14 @@ test("an axis label is turned and a lone 1 is not", async () => {
 	]);
 });
 
+test("a lone 1 does not turn the page", async () => {
+	const [{ text, corners }] = await scan([
+		{ text: "1", angle: 0, strip: stripAt(100, 90, Math.PI / 2) },
+	]);
+	expect(text).toBe("1");
+	expect(corners[0].y).toBeCloseTo(corners[1].y);
+});
+
 test("faint accents are kept only beside clear ones", async () => {
 	const faint = { ...HEADING, text: "la foret", accented: "la forêt" };
 	expect((await scan([faint]))[0].text).toBe("la foret");

@@ -14,7 +14,9 @@ export type ReadStrips = (strips: Strip[]) => Promise<Reading[]>;
 
 const SAMPLE_LINES = 4;
 const SURE = 0.9;
-const BEYOND_DOUBT = 0.96;
+const BEYOND_DOUBT = 0.93;
+/** One or two characters look like something from any side. */
+const LEAST_EVIDENCE = 2;
 const TALL = 0.67;
 const CLOSER = 0.8;
 const INK_MARGIN = 0.25;
@@ -24,6 +26,8 @@ const MIN_CONFIDENCE = 0.7;
 const CLEARLY_BETTER = 1.3;
 
 const elongation = ({ length, height }: Strip) => length / height;
+
+const isLevel = (angle: number) => Math.abs(angle) < QUARTER_TURN / 2;
 
 /** Characters read with conviction: nonsense from a wrongly turned line has few. */
 function evidence(readings: Reading[]): number {
@@ -38,8 +42,8 @@ function evidence(readings: Reading[]): number {
 export async function readPage(
 	found: Strip[],
 	read: ReadStrips,
+	angle = commonAngle(found),
 ): Promise<TextLine[]> {
-	const angle = commonAngle(found);
 	// Longest first, so that no worker is left with a long line at the end.
 	const strips = found
 		.map((strip) => facing(strip, angle))
@@ -49,6 +53,9 @@ export async function readPage(
 		angle,
 		read,
 	);
+	// The stroke of a lone 1 looks like a sideways line.
+	if (!isLevel(angle) && evidence(sample) < LEAST_EVIDENCE * sample.length)
+		return readPage(found, read, 0);
 	const rest = await read(
 		strips.slice(SAMPLE_LINES).map((strip) => turnStrip(strip, quarters)),
 	);
@@ -75,7 +82,7 @@ function usesAccents(readings: Reading[]): boolean {
 
 async function findWayUp(strips: Strip[], angle: number, read: ReadStrips) {
 	const sample = await read(strips);
-	const level = Math.abs(angle) < QUARTER_TURN / 2;
+	const level = isLevel(angle);
 	if (level && sample.every(({ confidence }) => confidence >= SURE))
 		return { quarters: 0, sample };
 	const flipped = await read(strips.map((strip) => turnStrip(strip, 2)));
@@ -118,8 +125,12 @@ async function lookAgain(
 	for (const [index, { at, margin }] of looks.entries()) {
 		const first = evidence([readings[at]]);
 		const turned = margin > 1;
-		// One or two characters look like something from any side.
-		const bar = Math.max(turned ? 2 : 0, margin * first, evidence([best[at]]));
+
+		const bar = Math.max(
+			turned ? LEAST_EVIDENCE : 0,
+			margin * first,
+			evidence([best[at]]),
+		);
 		if (evidence([retries[index]]) > bar)
 			best[at] = turned
 				? retries[index]

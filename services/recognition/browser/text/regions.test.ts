@@ -69,7 +69,7 @@ test("bands cover every row of the map once", () => {
 			side,
 			fc.integer({ min: 1, max: 4 }),
 			(width, height, workers) => {
-				const plan = planMap({ width, height }, 1, workers);
+				const plan = planMap({ width, height }, 1, 0, workers);
 				const { bands } = plan;
 				expect([...bands.map(({ keepFrom }) => keepFrom), plan.height]).toEqual(
 					[0, ...bands.map(({ keepTo }) => keepTo)],

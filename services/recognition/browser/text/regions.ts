@@ -4,6 +4,9 @@ import { bow, commonAngle, pointIn, type Strip } from "./strip";
 /** The detector's chances, 0 to 255, with `scale` image pixels to a cell. */
 export type TextMap = Size & { chances: Uint8Array; scale: number };
 
+/** The x and y of each cell in turn. Flat, because the other workers wait while these are fitted. */
+type Cells = Float32Array;
+
 const CORE_CHANCE = 0.3;
 const MEAN_CHANCE = 0.6;
 const MIN_CELLS = 9;
@@ -38,82 +41,93 @@ export function findStrips(map: TextMap): Strip[] {
 	});
 }
 
-function connectedRegions({ chances, width }: TextMap): Point[][] {
+function connectedRegions({ chances, width }: TextMap): Cells[] {
 	const unvisited = chances.slice();
-	const threshold = 255 * CORE_CHANCE;
-	const regions: Point[][] = [];
+	const threshold = Math.ceil(255 * CORE_CHANCE);
+	const queue = new Int32Array(chances.length);
+	const regions: Cells[] = [];
+	let count = 0;
+	let total = 0;
+	const visit = (at: number) => {
+		if (at < 0 || at >= unvisited.length || unvisited[at] < threshold) return;
+		total += unvisited[at];
+		unvisited[at] = 0;
+		queue[count++] = at;
+	};
 	for (let start = 0; start < unvisited.length; start++) {
 		if (unvisited[start] < threshold) continue;
-		const cells: number[] = [];
-		let total = 0;
-		const visit = (at: number) => {
-			if (at < 0 || at >= unvisited.length || unvisited[at] < threshold) return;
-			total += unvisited[at];
-			unvisited[at] = 0;
-			cells.push(at);
-		};
+		count = 0;
+		total = 0;
 		visit(start);
-		for (const at of cells) {
+		for (let next = 0; next < count; next++) {
+			const at = queue[next];
 			if (at % width > 0) visit(at - 1);
 			if (at % width < width - 1) visit(at + 1);
 			visit(at - width);
 			visit(at + width);
 		}
-		if (cells.length >= MIN_CELLS && total >= 255 * MEAN_CHANCE * cells.length)
-			regions.push(
-				cells.map((at) => ({
-					x: (at % width) + 0.5,
-					y: Math.floor(at / width) + 0.5,
-				})),
-			);
+		if (count < MIN_CELLS || total < 255 * MEAN_CHANCE * count) continue;
+		const cells = new Float32Array(2 * count);
+		for (let next = 0; next < count; next++) {
+			cells[2 * next] = (queue[next] % width) + 0.5;
+			cells[2 * next + 1] = Math.floor(queue[next] / width) + 0.5;
+		}
+		regions.push(cells);
 	}
 	return regions;
 }
 
-function meanOf<Item>(items: Item[], measure: (item: Item) => number): number {
-	return items.reduce((sum, item) => sum + measure(item), 0) / items.length;
-}
-
 /** The rectangle with the same second moments as the cells. */
-function mainAxis(cells: Point[]) {
-	const centre = {
-		x: meanOf(cells, ({ x }) => x),
-		y: meanOf(cells, ({ y }) => y),
-	};
-	const xx = meanOf(cells, ({ x }) => (x - centre.x) ** 2);
-	const yy = meanOf(cells, ({ y }) => (y - centre.y) ** 2);
-	const xy = meanOf(cells, ({ x, y }) => (x - centre.x) * (y - centre.y));
-	const difference = Math.hypot(xx - yy, 2 * xy);
+function mainAxis(cells: Cells) {
+	const count = cells.length / 2;
+	let [x, y, xx, yy, xy] = [0, 0, 0, 0, 0];
+	for (let at = 0; at < cells.length; at += 2) {
+		x += cells[at];
+		y += cells[at + 1];
+		xx += cells[at] * cells[at];
+		yy += cells[at + 1] * cells[at + 1];
+		xy += cells[at] * cells[at + 1];
+	}
+	const centre = { x: x / count, y: y / count };
+	const spreadX = xx / count - centre.x ** 2;
+	const spreadY = yy / count - centre.y ** 2;
+	const shear = 2 * (xy / count - centre.x * centre.y);
+	const difference = Math.hypot(spreadX - spreadY, shear);
 	return {
 		centre,
-		angle: Math.atan2(2 * xy, xx - yy) / 2,
-		length: Math.sqrt(6 * (xx + yy + difference) + 1),
-		height: Math.sqrt(6 * (xx + yy - difference) + 1),
+		angle: Math.atan2(shear, spreadX - spreadY) / 2,
+		length: Math.sqrt(6 * (spreadX + spreadY + difference) + 1),
+		height: Math.sqrt(6 * (spreadX + spreadY - difference) + 1),
 	};
 }
 
-function fitStrip(cells: Point[], centre: Point, angle: number): Strip {
+function fitStrip(cells: Cells, centre: Point, angle: number): Strip {
+	const count = cells.length / 2;
 	const cos = Math.cos(angle);
 	const sin = Math.sin(angle);
-	const turned = cells.map(({ x, y }) => ({
-		along: (x - centre.x) * cos + (y - centre.y) * sin,
-		down: (y - centre.y) * cos - (x - centre.x) * sin,
-	}));
-	const first = turned.reduce((least, { along }) => Math.min(least, along), 0);
-	const last = turned.reduce((most, { along }) => Math.max(most, along), 0);
+	const along = (at: number) =>
+		(cells[at] - centre.x) * cos + (cells[at + 1] - centre.y) * sin;
+	let [first, last] = [0, 0];
+	for (let at = 0; at < cells.length; at += 2) {
+		first = Math.min(first, along(at));
+		last = Math.max(last, along(at));
+	}
 	const length = last - first + 1;
 	const middle = (first + last) / 2;
-	const curve = (along: number) => bow((along - middle) / length);
+
+	// Least squares for the sag. The height comes from what is left, as one stray cell would move the extremes.
+	let [downs, curves, both] = [0, 0, 0];
+	for (let at = 0; at < cells.length; at += 2) {
+		const down =
+			(cells[at + 1] - centre.y) * cos - (cells[at] - centre.x) * sin;
+		const curve = bow((along(at) - middle) / length);
+		downs += down * down;
+		curves += curve * curve;
+		both += down * curve;
+	}
 	const sag =
-		length * length > MIN_CURLED_ELONGATION * cells.length
-			? meanOf(turned, ({ along, down }) => down * curve(along)) /
-				meanOf(turned, ({ along }) => curve(along) ** 2)
-			: 0;
-	// From the spread and not the extremes, which one stray cell would move.
-	const height = Math.sqrt(
-		12 * meanOf(turned, ({ along, down }) => (down - sag * curve(along)) ** 2) +
-			1,
-	);
+		length * length > MIN_CURLED_ELONGATION * count ? both / curves : 0;
+	const height = Math.sqrt((12 * (downs - sag * both)) / count + 1);
 	const strip = { centre, length, height, angle, sag: 0 };
 	return { ...strip, centre: pointIn(strip, middle, 0), sag };
 }

@@ -18,7 +18,9 @@ async function download(name: string): Promise<Response> {
 
 async function loadModels(): Promise<Models> {
 	const kernels = download(TEXT_FILES.kernels).then(async (file) =>
-		WebAssembly.compile(await file.arrayBuffer()),
+		WebAssembly.instantiate(
+			await WebAssembly.compile(await file.arrayBuffer()),
+		),
 	);
 	const network = async (name: string) => {
 		const bytes = new Uint8Array(await (await download(name)).arrayBuffer());
@@ -56,6 +58,7 @@ const api = {
 			height,
 			data: context.getImageData(0, 0, width, height).data,
 		};
+		canvas.width = 0;
 		return { width, height };
 	},
 	detect: async (plan: MapPlan, band: Band) =>

@@ -1,25 +1,36 @@
+import type { TextLine } from "@/domain/findings";
 import type { Size } from "@/domain/geometry";
 import type { EngineOptions, Engines } from "@/services/recognition/engine";
 import { workerClient } from "@/services/workerClient.web";
-import { planMap } from "./bands";
+import { placeInImage, planMap } from "./bands";
 import { readPage } from "./readPage";
+import { commonAngle } from "./strip";
 import type { TextWorker } from "./text.worker.web";
 import { shareJobs } from "./workerPool";
 
 const MAX_WORKERS = 4;
 /** The detector sees the image shrunk to this many pixels. Lines are then read at full size. */
-const PHOTO_PIXELS = 1_300_000;
+const PHOTO_PIXELS = 1_000_000;
 const LIVE_PIXELS = 230_000;
+/** The detector misses letters that fill the photo, so one with little text is also seen this small. */
+const LARGE_PRINT_PIXELS = 60_000;
+const FEW_CHARACTERS = 24;
+/** Radians. The detector is best on level lines, so a steeper page is levelled and seen again. */
+const STEEP = 0.35;
 
 const pool = Array.from(
 	{ length: Math.min(MAX_WORKERS, navigator.hardwareConcurrency) },
 	() => workerClient<TextWorker>("text"),
 );
 
-async function detect(image: Size, { signal, live }: EngineOptions) {
-	const excess =
-		(image.width * image.height) / (live ? LIVE_PIXELS : PHOTO_PIXELS);
-	const plan = planMap(image, Math.max(1, Math.sqrt(excess)), pool.length);
+async function detect(
+	image: Size,
+	pixels: number,
+	angle: number,
+	signal?: AbortSignal,
+) {
+	const scale = Math.max(1, Math.sqrt((image.width * image.height) / pixels));
+	const plan = planMap(image, scale, angle, pool.length);
 	const parts = await shareJobs(
 		pool,
 		plan.bands,
@@ -29,15 +40,32 @@ async function detect(image: Size, { signal, live }: EngineOptions) {
 	const chances = new Uint8Array(plan.width * plan.height);
 	for (const [at, { keepFrom }] of plan.bands.entries())
 		chances.set(parts[at], keepFrom * plan.width);
-	return pool[0].call((api) => api.findStrips({ ...plan, chances }));
+	const strips = await pool[0].call((api) =>
+		api.findStrips({ ...plan, chances }),
+	);
+	return strips.map((strip) => placeInImage(plan, strip));
 }
 
-async function scan(uri: string, options: EngineOptions) {
-	const { signal } = options;
+const characterCount = (lines: TextLine[]) =>
+	lines.reduce((sum, { text }) => sum + text.length, 0);
+
+async function scan(uri: string, { signal, live }: EngineOptions) {
 	const [image] = await shareJobs(pool, pool, (api) => api.open(uri), signal);
-	return readPage(await detect(image, options), (strips) =>
-		shareJobs(pool, strips, (api, strip) => api.read(strip), signal),
-	);
+	const readAt = async (pixels: number) => {
+		const strips = await detect(image, pixels, 0, signal);
+		const angle = commonAngle(strips);
+		return readPage(
+			Math.abs(angle) > STEEP && !live
+				? await detect(image, pixels, angle, signal)
+				: strips,
+			(jobs) => shareJobs(pool, jobs, (api, strip) => api.read(strip), signal),
+		);
+	};
+	if (live) return readAt(LIVE_PIXELS);
+	const lines = await readAt(PHOTO_PIXELS);
+	if (characterCount(lines) >= FEW_CHARACTERS) return lines;
+	const large = await readAt(LARGE_PRINT_PIXELS);
+	return characterCount(large) > characterCount(lines) ? large : lines;
 }
 
 /** The workers hold one image at a time, so scans take turns. */

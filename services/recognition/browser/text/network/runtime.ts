@@ -23,7 +23,7 @@ type Kernels = Record<KernelName, (...values: number[]) => number> & {
 /** The dense kernel writes whole groups of four pixels. */
 const SPARE_PIXELS = 3;
 
-/** One model, loaded into its own instance of the kernels. */
+/** One model, loaded into an instance of the kernels. Models that share one reuse its memory. */
 export class Network {
 	private readonly kernels: Kernels;
 	private readonly layers: Layer[];
@@ -31,8 +31,8 @@ export class Network {
 	private readonly held = new Set<number>();
 	private nextLayer = 0;
 
-	constructor(module: WebAssembly.Module, { layers, weights }: Model) {
-		this.kernels = new WebAssembly.Instance(module).exports as Kernels;
+	constructor(kernels: WebAssembly.Instance, { layers, weights }: Model) {
+		this.kernels = kernels.exports as Kernels;
 		this.layers = layers;
 		this.weights = this.kernels.allocate(weights.length);
 		new Uint8Array(this.kernels.memory.buffer).set(weights, this.weights);
