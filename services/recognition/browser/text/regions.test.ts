@@ -50,6 +50,17 @@ test("a lone character takes the page's tilt", () => {
 	);
 });
 
+test("a splinter beside a line is dropped, and the next line is kept", () => {
+	const at = (y: number, height: number) => ({
+		...LINE,
+		centre: { x: 200, y },
+		length: 30,
+		height,
+	});
+	expect(stripsFoundFor([LINE, at(158, 3)])).toHaveLength(1);
+	expect(stripsFoundFor([LINE, at(170, 8)])).toHaveLength(2);
+});
+
 test("faint regions and specks are not text", () => {
 	expect(stripsFoundFor([LINE], 100)).toEqual([]);
 	expect(stripsFoundFor([{ ...LINE, length: 2, height: 2 }])).toEqual([]);

@@ -23,7 +23,7 @@ export function findStrips(map: TextMap): Strip[] {
 		...mainAxis(cells),
 	}));
 	const pageAngle = commonAngle(regions);
-	return regions.map(({ cells, centre, angle, length, height }) => {
+	const strips = regions.map(({ cells, centre, angle, length, height }) => {
 		const core = fitStrip(
 			cells,
 			centre,
@@ -39,6 +39,23 @@ export function findStrips(map: TextMap): Strip[] {
 			sag: core.sag * map.scale,
 		};
 	});
+	return strips.filter(
+		(strip) => !strips.some((line) => isSplinterOf(line, strip)),
+	);
+}
+
+/** A piece that broke off a line's edge, and would be read as nonsense. */
+function isSplinterOf(line: Strip, piece: Strip): boolean {
+	if (piece.length * 2 > line.length || piece.height > line.height)
+		return false;
+	const x = piece.centre.x - line.centre.x;
+	const y = piece.centre.y - line.centre.y;
+	const along = x * Math.cos(line.angle) + y * Math.sin(line.angle);
+	const down = y * Math.cos(line.angle) - x * Math.sin(line.angle);
+	return (
+		Math.abs(along) < (line.length - piece.length) / 2 + line.height / 4 &&
+		Math.abs(down) < line.height / 2
+	);
 }
 
 function connectedRegions({ chances, width }: TextMap): Cells[] {

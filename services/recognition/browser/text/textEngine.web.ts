@@ -43,7 +43,13 @@ async function detect(
 	const strips = await pool[0].call((api) =>
 		api.findStrips({ ...plan, chances }),
 	);
-	return strips.map((strip) => placeInImage(plan, strip));
+	// The frame passes the image's edges, where smeared pixels can look like text.
+	return strips
+		.map((strip) => placeInImage(plan, strip))
+		.filter(
+			({ centre: { x, y } }) =>
+				x > 0 && y > 0 && x < image.width && y < image.height,
+		);
 }
 
 const characterCount = (lines: TextLine[]) =>
