@@ -1,0 +1,74 @@
+import type { Box, Size } from "./geometry";
+import type { ScanKind } from "./scan";
+
+export type Picture = Size & { uri: string };
+
+/** A file as the picker or camera gave it. A size of 0 by 0 means that it is not an image. */
+export type SourceImage = Picture & { bytes: number };
+
+export const MAX_MEGABYTES = 100;
+export const MAX_MEGAPIXELS = 220;
+export const THUMBNAIL_SIDE = 168;
+
+export const RECOGNIZER_SIDE = 2048;
+const STRIP_WIDTH = 1440;
+// Under the smallest canvas side that browsers allow.
+const STRIP_LENGTH = 32_000;
+
+export type ImageProblem = "unreadableImage" | "fileTooLarge" | "tooManyPixels";
+
+export function imageProblem({
+	width,
+	height,
+	bytes,
+}: Omit<SourceImage, "uri">): ImageProblem | null {
+	if (bytes > MAX_MEGABYTES * 1e6) return "fileTooLarge";
+	if (width * height > MAX_MEGAPIXELS * 1e6) return "tooManyPixels";
+	return width > 0 && height > 0 ? null : "unreadableImage";
+}
+
+/** A long screenshot or receipt, which has no legible text left if it is shrunk whole. */
+export function isStrip({ width, height }: Size): boolean {
+	return Math.max(width, height) > 3 * Math.min(width, height);
+}
+
+/** The longest side that an image may keep. It is the same whichever way EXIF turns the image. */
+export function longSideLimit(size: Size, kind: ScanKind): number {
+	if (kind !== "text" || !isStrip(size)) return RECOGNIZER_SIDE;
+	const ratio =
+		Math.max(size.width, size.height) / Math.min(size.width, size.height);
+	return Math.min(STRIP_LENGTH, Math.floor(STRIP_WIDTH * ratio));
+}
+
+/** Never enlarges. */
+export function shrunkTo({ width, height }: Size, longSide: number): Size {
+	const scale = Math.min(1, longSide / Math.max(width, height));
+	return {
+		width: Math.max(1, Math.round(width * scale)),
+		height: Math.max(1, Math.round(height * scale)),
+	};
+}
+
+/** The side of the small copy that `groundFor` looks at. */
+export const GROUND_SAMPLE_SIDE = 128;
+
+/** The grey level to put behind RGBA pixels so that their ink shows, or null if they are opaque. */
+export function groundFor(rgba: ArrayLike<number>): 0 | 255 | null {
+	let cover = 0;
+	let light = 0;
+	for (let at = 0; at < rgba.length; at += 4) {
+		const alpha = rgba[at + 3] / 255;
+		cover += alpha;
+		light +=
+			alpha * (0.299 * rgba[at] + 0.587 * rgba[at + 1] + 0.114 * rgba[at + 2]);
+	}
+	if (cover > 0.999 * (rgba.length / 4)) return null;
+	// A little above mid grey, so that a code with both black and white modules gets white.
+	return light > 150 * cover ? 0 : 255;
+}
+
+/** The square that a thumbnail shows: the top of a tall image, the middle of a wide one. */
+export function thumbnailCrop({ width, height }: Size): Box {
+	const side = Math.min(width, height);
+	return [Math.floor((width - side) / 2), 0, side, side];
+}

@@ -1,0 +1,53 @@
+import { Image } from "react-native";
+import { codeResultOf } from "@/domain/codes";
+import { faceResultOf } from "@/domain/faces";
+import type { Picture } from "@/domain/images";
+import { labelResultOf } from "@/domain/labels";
+import type { Results, ScanKind } from "@/domain/scan";
+import { textResultOf } from "@/domain/textEdits";
+import { engines } from "./engines";
+import { type ReadOptions, readLines } from "./readLines";
+
+const READERS: {
+	[Kind in ScanKind]: (
+		image: Picture,
+		options: ReadOptions,
+	) => Promise<Results[Kind]>;
+} = {
+	text: async (image, options) =>
+		textResultOf(await readLines(image, options), image),
+	label: async ({ uri }, { signal }) =>
+		labelResultOf(await engines.label.find(uri, { signal })),
+	face: async (image, { signal }) =>
+		faceResultOf(await engines.face.find(image.uri, { signal }), image),
+	code: async (image, { signal }) =>
+		codeResultOf(
+			await engines.code.find(image.uri, { signal }),
+			image,
+			engines.code.limit,
+		),
+};
+
+function measure(uri: string): Promise<Picture> {
+	return new Promise((resolve, reject) =>
+		Image.getSize(
+			uri,
+			(width, height) => resolve({ uri, width, height }),
+			reject,
+		),
+	);
+}
+
+export const Recognizer = {
+	/** Takes a prepared image. Finding nothing gives an empty result, not an error. */
+	async run<Kind extends ScanKind>(
+		kind: Kind,
+		imageUri: string,
+		options: ReadOptions = {},
+	): Promise<Results[Kind]> {
+		return READERS[kind](await measure(imageUri), options);
+	},
+	warmUp(kind: ScanKind): void {
+		engines[kind].warmUp?.();
+	},
+};

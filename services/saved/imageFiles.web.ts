@@ -1,0 +1,28 @@
+import { clear, createStore, delMany, get, keys, set } from "idb-keyval";
+import type { ImageFiles } from "./types";
+
+// Bytes and not a Blob: Safari's private windows refuse Blobs, and a stored Blob ends with its record.
+type StoredImage = { bytes: ArrayBuffer; writtenAt: number };
+
+const store = createStore("scan-images", "images");
+
+export const imageFiles: ImageFiles = {
+	async put(name, sourceUri) {
+		const image: StoredImage = {
+			bytes: await (await fetch(sourceUri)).arrayBuffer(),
+			writtenAt: Date.now(),
+		};
+		await set(name, image, store);
+	},
+	async open(name) {
+		const image = await get<StoredImage>(name, store);
+		return image
+			? URL.createObjectURL(new Blob([image.bytes], { type: "image/jpeg" }))
+			: null;
+	},
+	remove: (names) => delMany(names, store),
+	names: () => keys<string>(store),
+	writtenAt: async (name) =>
+		(await get<StoredImage>(name, store))?.writtenAt ?? Date.now(),
+	clear: () => clear(store),
+};

@@ -1,0 +1,49 @@
+import { type Picture, THUMBNAIL_SIDE, thumbnailCrop } from "@/domain/images";
+import { bestEffort } from "../bestEffort";
+import { pixels } from "../images/pixels";
+import { temporaryImages } from "../images/temporaryImages";
+import { imageFiles } from "./imageFiles";
+
+/** A scan has two names, so that a turned image is whole before the record lets go of the old one. */
+function imageNames(id: string): [string, string] {
+	return [`${id}.jpg`, `${id}.b.jpg`];
+}
+
+export function thumbnailName(imagePath: string): string {
+	return imagePath.replace(/\.jpg$/, ".thumb.jpg");
+}
+
+export function ownerOf(fileName: string): string {
+	return fileName.split(".")[0];
+}
+
+/** Writes the image and its thumbnail under whichever name is not in use, and returns that name. */
+export async function writeImage(
+	id: string,
+	image: Picture,
+	inUse: string | null,
+): Promise<string> {
+	const [first, second] = imageNames(id);
+	const name = inUse === first ? second : first;
+	const thumbnail = await pixels.redraw(image.uri, {
+		crop: thumbnailCrop(image),
+		longSide: THUMBNAIL_SIDE,
+	});
+	try {
+		await imageFiles.put(name, image.uri);
+		await imageFiles.put(thumbnailName(name), thumbnail.uri);
+	} finally {
+		temporaryImages.release(thumbnail.uri);
+	}
+	return name;
+}
+
+export function removeImages(
+	id: string,
+	keep: string | null = null,
+): Promise<void> {
+	const unwanted = imageNames(id).filter((name) => name !== keep);
+	return bestEffort(() =>
+		imageFiles.remove(unwanted.flatMap((name) => [name, thumbnailName(name)])),
+	);
+}

@@ -1,0 +1,77 @@
+import {
+	newestFirst,
+	type RecordProblem,
+	readRecord,
+	readSummary,
+	type ScanSummary,
+	searchTextOf,
+	summaryOf,
+} from "@/domain/records";
+import type { Scan } from "@/domain/scan";
+import { bestEffort } from "../bestEffort";
+import { peers } from "./peers";
+import { recordStore } from "./recordStore";
+
+// Beside each record lie its summary and search text, so that listing never parses whole scans.
+// A summary is removed before its record changes and written last: where one exists, both are current.
+export const RECORD = "scan:";
+export const SUMMARY = "summary:";
+export const SEARCH = "search:";
+
+export function writeIndex(scan: Scan): Promise<void> {
+	return bestEffort(() =>
+		recordStore.write([
+			[SEARCH + scan.id, searchTextOf(scan)],
+			[SUMMARY + scan.id, JSON.stringify(summaryOf(scan))],
+		]),
+	);
+}
+
+export async function readScan(
+	id: string,
+): Promise<Scan | RecordProblem | "missing"> {
+	const stored = await recordStore.get(RECORD + id);
+	return stored === undefined ? "missing" : readRecord(id, stored);
+}
+
+export type Listing = {
+	summaries: ScanSummary[];
+	problems: Map<string, RecordProblem>;
+	/** The search texts of the scans whose index was rebuilt, in case it could not be written. */
+	searchTexts: Map<string, string>;
+};
+
+export function listScans(): Promise<Listing> {
+	return peers.exclusively(async () => {
+		const [ids, stored] = await Promise.all([
+			recordStore.ids(RECORD),
+			recordStore.entries(SUMMARY),
+		]);
+		const listing: Listing = {
+			summaries: [],
+			problems: new Map(),
+			searchTexts: new Map(),
+		};
+		for (const id of ids) {
+			const summary = readSummary(stored.get(id));
+			if (summary) {
+				listing.summaries.push(summary);
+				continue;
+			}
+			const scan = await readScan(id);
+			if (typeof scan === "string") {
+				if (scan !== "missing") listing.problems.set(id, scan);
+				continue;
+			}
+			await writeIndex(scan);
+			listing.summaries.push(summaryOf(scan));
+			listing.searchTexts.set(id, searchTextOf(scan));
+		}
+		listing.summaries.sort(newestFirst);
+		return listing;
+	});
+}
+
+export function readSearchTexts(): Promise<Map<string, string>> {
+	return recordStore.entries(SEARCH);
+}

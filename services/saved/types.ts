@@ -1,0 +1,35 @@
+/** A value to store under a key, or null to remove the key. */
+export type Write = [key: string, value: string | null];
+
+export type RecordStore = {
+	get(key: string): Promise<string | undefined>;
+	/** The keys with this prefix, less the prefix. */
+	ids(prefix: string): Promise<string[]>;
+	/** The values of the keys with this prefix, by the rest of the key. */
+	entries(prefix: string): Promise<Map<string, string>>;
+	/** In order. If one fails, those after it are not made. */
+	write(writes: Write[]): Promise<void>;
+	clear(): Promise<void>;
+};
+
+export type ImageFiles = {
+	put(name: string, sourceUri: string): Promise<void>;
+	/** An address to show the image from, to be released after use. Null if the file is missing. */
+	open(name: string): Promise<string | null>;
+	/** Missing files are passed over. */
+	remove(names: string[]): Promise<void>;
+	names(): Promise<string[]>;
+	writtenAt(name: string): Promise<number>;
+	clear(): Promise<void>;
+};
+
+/** The id of the scan that changed, or null when all of them did. */
+export type ChangeListener = (id: string | null) => void;
+
+/** Other running copies of the app that use the same store. */
+export type Peers = {
+	/** Runs once no other task of this copy or of a peer is running. */
+	exclusively<Result>(task: () => Promise<Result>): Promise<Result>;
+	tell: ChangeListener;
+	listen(listener: ChangeListener): void;
+};

@@ -1,0 +1,41 @@
+import type { Shell } from "./shellTypes";
+
+// Screens have no addresses, so one spare history entry takes the browser's Back.
+const SPARE = "spare";
+let onBack: (() => void) | undefined;
+let droppingSpare = false;
+
+function syncSpareEntry(): void {
+	if (droppingSpare || Boolean(onBack) === (history.state === SPARE)) return;
+	droppingSpare = !onBack;
+	if (onBack) history.pushState(SPARE, "");
+	else history.back();
+}
+
+// A reload starts on Home, whichever entry it happens on.
+history.replaceState(null, "");
+addEventListener("popstate", () => {
+	if (!droppingSpare && history.state !== SPARE) onBack?.();
+	droppingSpare = false;
+	setTimeout(syncSpareEntry);
+});
+
+export const shell: Shell = {
+	// In a browser, the alert role of the text on screen does this.
+	announce: () => {},
+	catchBack(goBack) {
+		onBack = goBack;
+		syncSpareEntry();
+		return () => {
+			onBack = undefined;
+			setTimeout(syncSpareEntry);
+		};
+	},
+	warnBeforeClosing() {
+		const warn = (event: Event) => event.preventDefault();
+		addEventListener("beforeunload", warn);
+		return () => removeEventListener("beforeunload", warn);
+	},
+	keepOffline: () => navigator.serviceWorker.register("sw.js"),
+	keepStoredData: () => navigator.storage.persist(),
+};

@@ -1,0 +1,13 @@
+/** What surrounds the app: the operating system, or a browser tab. */
+export type Shell = {
+	/** Has a screen reader say this. */
+	announce(message: string): void;
+	/** Until released, going back calls `goBack` and does not leave the app. */
+	catchBack(goBack: () => void): () => void;
+	/** Until released, closing the app asks first. */
+	warnBeforeClosing(): () => void;
+	/** Makes the app start without a network from now on. */
+	keepOffline(): Promise<unknown>;
+	/** Asks that stored scans are not evicted when space runs low. */
+	keepStoredData(): Promise<unknown>;
+};
