@@ -45,6 +45,8 @@ export function summaryOf<Kind extends ScanKind>(
 	const [preview] = scan.shareText
 		.trimStart()
 		.slice(0, PREVIEW_LENGTH)
+		// The cut may fall inside an emoji.
+		.replace(/[\ud800-\udbff]$/, "")
 		.split("\n");
 	const labels = KIND_RULES[kind].labelNames?.(scan.result) ?? [];
 	return { version, id, kind, title, createdAt, imagePath, preview, labels };
@@ -61,7 +63,9 @@ export function readSummary(
 	const whole =
 		summary?.version === FORMAT_VERSION &&
 		SCAN_KINDS.includes(summary.kind) &&
+		typeof summary.id === "string" &&
 		typeof summary.title === "string" &&
+		typeof summary.preview === "string" &&
 		typeof summary.createdAt === "string" &&
 		Array.isArray(summary.labels);
 	return whole ? summary : undefined;

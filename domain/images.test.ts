@@ -1,0 +1,70 @@
+import fc from "fast-check";
+import {
+	groundFor,
+	imageProblem,
+	longSideLimit,
+	shrunkTo,
+	thumbnailCrop,
+} from "./images";
+
+test.each([
+	[20_000, 11_000, 100e6, null],
+	[100, 100, 100e6 + 1, "fileTooLarge"],
+	[20_000, 11_001, 1, "tooManyPixels"],
+	[0, 0, 10, "unreadableImage"],
+	[Number.NaN, 10, 10, "unreadableImage"],
+])(
+	"a file of %p by %p pixels and %p bytes has problem %p",
+	(width, height, bytes, problem) => {
+		expect(imageProblem({ width, height, bytes })).toBe(problem);
+	},
+);
+
+test("only text on a long strip may keep more than 2,048 px", () => {
+	const strip = { width: 1080, height: 10_800 };
+	expect(shrunkTo(strip, longSideLimit(strip, "text"))).toEqual(strip);
+	expect(longSideLimit(strip, "code")).toBe(2048);
+	expect(longSideLimit({ width: 1000, height: 3000 }, "text")).toBe(2048);
+});
+
+test("any image shrinks to whole pixels, is never enlarged, and gets one limit however it is turned", () => {
+	const side = fc.integer({ min: 1, max: 100_000 });
+	fc.assert(
+		fc.property(side, side, (width, height) => {
+			const limit = longSideLimit({ width, height }, "text");
+			expect(longSideLimit({ width: height, height: width }, "text")).toBe(
+				limit,
+			);
+			const shrunk = shrunkTo({ width, height }, limit);
+			expect(Math.max(shrunk.width, shrunk.height)).toBe(
+				Math.min(limit, Math.max(width, height)),
+			);
+			expect(Math.min(shrunk.width, shrunk.height)).toBeGreaterThanOrEqual(1);
+			expect(limit).toBeLessThanOrEqual(32_000);
+		}),
+		{ seed: 7 },
+	);
+});
+
+const [CLEAR, BLACK, WHITE] = [
+	[0, 0, 0, 0],
+	[0, 0, 0, 255],
+	[255, 255, 255, 255],
+];
+
+test.each([
+	["dark ink gets white", [CLEAR, BLACK], 255],
+	["light ink gets black", [CLEAR, WHITE], 0],
+	["a black and white code gets white", [CLEAR, BLACK, WHITE], 255],
+	["an empty image gets white", [CLEAR], 255],
+	["an opaque image needs none", [BLACK, WHITE], null],
+])("as a ground, %s", (_, pixels, ground) => {
+	expect(groundFor(pixels.flat())).toBe(ground);
+});
+
+test("a thumbnail shows the top of a tall image and the middle of a wide one", () => {
+	expect(thumbnailCrop({ width: 100, height: 900 })).toEqual([0, 0, 100, 100]);
+	expect(thumbnailCrop({ width: 301, height: 100 })).toEqual([
+		100, 0, 100, 100,
+	]);
+});
