@@ -40,6 +40,7 @@ export function Viewfinder({
 			hasLight: hasFlash && facing === "back",
 			canSwitch,
 			mirrored: facing === "front",
+			framesTurn: true,
 		});
 	}
 

@@ -81,7 +81,12 @@ export function Viewfinder({
 			aria-hidden
 			tabIndex={-1}
 			onPlaying={async () =>
-				onReady({ hasLight, mirrored, canSwitch: (await countCameras()) > 1 })
+				onReady({
+					hasLight,
+					mirrored,
+					framesTurn: false,
+					canSwitch: (await countCameras()) > 1,
+				})
 			}
 			style={{
 				position: "absolute",

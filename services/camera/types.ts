@@ -18,6 +18,8 @@ export type CameraAbilities = {
 	hasLight: boolean;
 	canSwitch: boolean;
 	mirrored: boolean;
+	/** Whether frames turn with the device even when the preview does not. */
+	framesTurn: boolean;
 };
 
 export type Shutter = {

@@ -1,0 +1,41 @@
+import { Component, type ReactNode } from "react";
+import { Pill } from "@/components/ui/buttons";
+import { Frame } from "@/components/ui/Frame";
+import { CircleAlert } from "@/components/ui/icons";
+import { Placard } from "@/components/ui/Placard";
+import { t } from "@/config/i18n";
+
+/** Catches a screen's render error. A draft lives outside the screen, so Retry brings it back. */
+export class CrashGuard extends Component<
+	{ onHome(): void; children: ReactNode },
+	{ crashed: boolean }
+> {
+	state = { crashed: false };
+
+	static getDerivedStateFromError() {
+		return { crashed: true };
+	}
+
+	render() {
+		if (!this.state.crashed) return this.props.children;
+		return (
+			<Frame>
+				<Placard
+					icon={CircleAlert}
+					title={t("failure.screen")}
+					body={t("failure.screenHelp")}
+				>
+					<Pill
+						label={t("action.retry")}
+						onPress={() => this.setState({ crashed: false })}
+					/>
+					<Pill
+						fill="quiet"
+						label={t("action.home")}
+						onPress={this.props.onHome}
+					/>
+				</Placard>
+			</Frame>
+		);
+	}
+}

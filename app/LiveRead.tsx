@@ -1,0 +1,66 @@
+import { useRef } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { CameraStage } from "@/components/camera/CameraStage";
+import { BoxOverlay } from "@/components/scan/BoxOverlay";
+import { Pill } from "@/components/ui/buttons";
+import { layout } from "@/components/ui/layout";
+import { Words } from "@/components/ui/Words";
+import { t } from "@/config/i18n";
+import { accents } from "@/constants/theme";
+import { boxInPreview, liesLikePreview } from "@/domain/liveRead";
+import { useCamera } from "@/hooks/useCamera";
+import { useLiveRead } from "@/hooks/useLiveRead";
+import { openDraft } from "@/stores/draft";
+import { type RouteProps, useGallery } from "./routes";
+
+export function LiveRead({ navigation }: RouteProps<"LiveRead">) {
+	const camera = useCamera();
+	const { reading, keep } = useLiveRead(camera);
+	const { width, height } = useSafeAreaFrame();
+	const frozen = useRef(false);
+	const openGallery = useGallery("text");
+	const preview = { width, height };
+	const text = reading?.result.fullText;
+	const mirrored = camera.abilities?.mirrored ?? false;
+	const aligned =
+		reading &&
+		(!camera.abilities?.framesTurn || liesLikePreview(reading.image, preview));
+	const boxes = aligned
+		? reading.result.blocks.map(({ box }) =>
+				boxInPreview(box, reading.image, preview, mirrored),
+			)
+		: [];
+
+	function freeze(): void {
+		if (!reading || frozen.current) return;
+		frozen.current = true;
+		keep();
+		openDraft({ kind: "text", source: "live", ...reading });
+		navigation.replace("Result");
+	}
+
+	return (
+		<CameraStage
+			camera={camera}
+			purpose="live"
+			title={t("action.liveRead")}
+			onGallery={openGallery}
+			overlay={<BoxOverlay boxes={boxes} size={preview} color={accents.text} />}
+		>
+			<View style={layout.card}>
+				<ScrollView
+					role="region"
+					aria-label={t("camera.liveText")}
+					tabIndex={0}
+					style={{ height: Math.min(120, height * 0.16) }}
+				>
+					<Words tone={text ? "text" : "muted"}>
+						{text || t("camera.aim")}
+					</Words>
+				</ScrollView>
+				<Pill label={t("camera.freeze")} disabled={!text} onPress={freeze} />
+			</View>
+		</CameraStage>
+	);
+}

@@ -1,0 +1,43 @@
+import { View } from "react-native";
+import { Photo } from "@/components/scan/Photo";
+import { Pill } from "@/components/ui/buttons";
+import { Frame } from "@/components/ui/Frame";
+import { CircleAlert } from "@/components/ui/icons";
+import { layout } from "@/components/ui/layout";
+import { Busy, Placard } from "@/components/ui/Placard";
+import { t } from "@/config/i18n";
+import { useRunningScan } from "@/hooks/useRunningScan";
+import { failureMessage } from "@/i18n/messages";
+import { type RouteProps, useGallery } from "./routes";
+
+export function Processing({
+	navigation,
+	route: { params: job },
+}: RouteProps<"Processing">) {
+	const { image, progress, failure, retry } = useRunningScan(job, () =>
+		navigation.replace("Result"),
+	);
+	const pickAgain = useGallery(job.kind);
+	return (
+		<Frame title={t(`kind.${job.kind}`)}>
+			{failure ? (
+				<Placard icon={CircleAlert} title={failureMessage(failure)}>
+					{failure === "scanFailed" || failure === "storageFull" ? (
+						<Pill label={t("action.retry")} onPress={retry} />
+					) : (
+						<Pill label={t("processing.pickAgain")} onPress={pickAgain} />
+					)}
+				</Placard>
+			) : (
+				<View style={layout.fill}>
+					{image && <Photo uri={image.uri} />}
+					<Busy
+						label={
+							progress ? t("processing.piece", progress) : t("processing.busy")
+						}
+					/>
+				</View>
+			)}
+		</Frame>
+	);
+}

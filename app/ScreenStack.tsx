@@ -1,0 +1,95 @@
+import {
+	DarkTheme,
+	NavigationContainer,
+	useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useState } from "react";
+import { t } from "@/config/i18n";
+import { palette } from "@/constants/theme";
+import { bestEffort } from "@/services/bestEffort";
+import { resumePick } from "@/services/images/pickImage";
+import { saveParkedEdits, sweepFiles } from "@/services/saved/upkeep";
+import { shell } from "@/services/shell";
+import { useFeedback } from "@/stores/feedback";
+import { loadSettings } from "@/stores/settings";
+import { Capture } from "./Capture";
+import { CrashGuard } from "./CrashGuard";
+import { Home } from "./Home";
+import { LiveRead } from "./LiveRead";
+import { Processing } from "./Processing";
+import { Result } from "./Result";
+import type { Routes } from "./routes";
+import { SavedDetail } from "./SavedDetail";
+import { SavedList } from "./SavedList";
+import { Settings } from "./Settings";
+import { SourcePicker } from "./SourcePicker";
+
+const Stack = createNativeStackNavigator<Routes>();
+const THEME = {
+	...DarkTheme,
+	colors: { ...DarkTheme.colors, background: palette.ground },
+};
+
+export function ScreenStack() {
+	const navigation = useNavigationContainerRef<Routes>();
+	const [awayFromHome, setAwayFromHome] = useState(false);
+
+	useEffect(() => {
+		if (!awayFromHome) return;
+		return shell.catchBack(() => {
+			const { question } = useFeedback.getState();
+			if (question) question.answer(false);
+			else navigation.goBack();
+		});
+	}, [awayFromHome, navigation]);
+
+	async function launch(): Promise<void> {
+		void bestEffort(loadSettings);
+		void bestEffort(shell.keepOffline);
+		await bestEffort(async () => {
+			const pick = await resumePick();
+			if (pick)
+				navigation.navigate("Processing", { ...pick, source: "gallery" });
+		});
+		await bestEffort(saveParkedEdits);
+		await bestEffort(sweepFiles);
+	}
+
+	return (
+		<NavigationContainer
+			ref={navigation}
+			theme={THEME}
+			documentTitle={{ formatter: () => t("appName") }}
+			onReady={launch}
+			onStateChange={(state) => setAwayFromHome(Boolean(state?.index))}
+		>
+			<Stack.Navigator
+				screenOptions={{ headerShown: false }}
+				screenLayout={({ navigation, children }) => (
+					<CrashGuard onHome={() => navigation.popTo("Home")}>
+						{children}
+					</CrashGuard>
+				)}
+			>
+				<Stack.Screen name="Home" component={Home} />
+				<Stack.Screen
+					name="SourcePicker"
+					component={SourcePicker}
+					options={{ presentation: "transparentModal", animation: "fade" }}
+				/>
+				<Stack.Screen name="Capture" component={Capture} />
+				<Stack.Screen name="LiveRead" component={LiveRead} />
+				<Stack.Screen name="Processing" component={Processing} />
+				<Stack.Screen
+					name="Result"
+					component={Result}
+					options={{ animation: "fade" }}
+				/>
+				<Stack.Screen name="SavedList" component={SavedList} />
+				<Stack.Screen name="SavedDetail" component={SavedDetail} />
+				<Stack.Screen name="Settings" component={Settings} />
+			</Stack.Navigator>
+		</NavigationContainer>
+	);
+}

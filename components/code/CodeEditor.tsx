@@ -1,0 +1,92 @@
+import { View } from "react-native";
+import { t } from "@/config/i18n";
+import { space } from "@/constants/theme";
+import { editCode, readCodeValue } from "@/domain/codes";
+import { dialLink, webLink } from "@/domain/codeValues";
+import { LENGTH_LIMITS } from "@/domain/scan";
+import { openLink } from "@/services/sharing/openLink";
+import { ask, notify } from "@/stores/feedback";
+import { CheckedField } from "../scan/CheckedField";
+import type { EditorProps } from "../scan/editing";
+import { Chip } from "../ui/buttons";
+import { ExternalLink, Phone } from "../ui/icons";
+import { layout } from "../ui/layout";
+import { Words } from "../ui/Words";
+
+const LINK_ACTIONS = [
+	{ name: "open", icon: ExternalLink, linkOf: webLink },
+	{ name: "dial", icon: Phone, linkOf: dialLink },
+] as const;
+
+async function follow(
+	action: "open" | "dial",
+	value: string,
+	link: string,
+): Promise<void> {
+	if (
+		!(await ask({
+			title: t(`code.${action}Title`),
+			quote: value,
+			yes: t(`code.${action}`),
+		}))
+	)
+		return;
+	await openLink(link).catch(() => notify(t("code.noApp")));
+}
+
+export function CodeEditor({ result, edit }: EditorProps<"code">) {
+	return (
+		<>
+			{result.codes.map((code, position) => (
+				<View
+					key={code.id}
+					style={[layout.stack, layout.hairline, { paddingBottom: space.m }]}
+				>
+					<View style={layout.wrap}>
+						<Words tone="muted">{position + 1}</Words>
+						<Words size="strong">{t(`code.format.${code.format}`)}</Words>
+						<Words tone="muted" style={{ flexGrow: 1 }}>
+							{t(`code.type.${code.valueType}`)}
+						</Words>
+						{LINK_ACTIONS.map(({ name, icon, linkOf }) => {
+							const link = linkOf(code.rawValue);
+							return (
+								link && (
+									<Chip
+										key={name}
+										icon={icon}
+										label={t(`code.${name}`)}
+										onPress={() => follow(name, code.rawValue, link)}
+									/>
+								)
+							);
+						})}
+					</View>
+					{code.binary && (
+						<Words size="small" tone="muted">
+							{t("code.binary")}
+						</Words>
+					)}
+					{code.rawValue.length > LENGTH_LIMITS.code && (
+						<Words size="small" tone="muted">
+							{t("code.long", {
+								limit: LENGTH_LIMITS.code.toLocaleString("en"),
+							})}
+						</Words>
+					)}
+					<CheckedField
+						multiline
+						autoCapitalize="none"
+						autoCorrect={false}
+						label={t("code.field", { number: position + 1 })}
+						value={code.rawValue}
+						read={(typed) => readCodeValue(code, typed)}
+						onValue={(value) => edit((old) => editCode(old, code.id, value))}
+						style={{ maxHeight: 240 }}
+					/>
+				</View>
+			))}
+			{result.mayHaveMore && <Words tone="muted">{t("code.more")}</Words>}
+		</>
+	);
+}

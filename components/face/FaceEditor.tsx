@@ -1,0 +1,123 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { t } from "@/config/i18n";
+import { accents, palette, RADIUS, space } from "@/constants/theme";
+import {
+	editFace,
+	FACE_MEASURE_KEYS,
+	FACE_MEASURES,
+	isSmiling,
+	readMeasure,
+	UNKNOWN_VALUE,
+	writeMeasure,
+} from "@/domain/faces";
+import { type FaceItem, LENGTH_LIMITS } from "@/domain/scan";
+import { readWithin } from "@/domain/typedInput";
+import { CheckedField } from "../scan/CheckedField";
+import type { EditorProps } from "../scan/editing";
+import { layout } from "../ui/layout";
+import { Toggle } from "../ui/Toggle";
+import { Words } from "../ui/Words";
+
+type FaceCardProps = Pick<EditorProps<"face">, "edit"> & {
+	face: FaceItem;
+	onFocus(): void;
+};
+
+function FaceCard({ face, edit, onFocus }: FaceCardProps) {
+	const { id, index } = face;
+	return (
+		<View style={layout.card}>
+			<View style={layout.row}>
+				<Words size="strong" style={layout.fill}>
+					{t("face.title", { index })}
+				</Words>
+				{isSmiling(face) && (
+					<Words size="small" style={styles.badge}>
+						{t("face.smiling")}
+					</Words>
+				)}
+			</View>
+			<View style={[layout.wrap, { alignItems: "flex-start" }]}>
+				{FACE_MEASURE_KEYS.map((measure) => {
+					const { unit, low } = FACE_MEASURES[measure];
+					const name = t(`face.${measure}`);
+					return (
+						<CheckedField
+							key={measure}
+							whole
+							selectTextOnFocus
+							label={t("face.field", { index, name })}
+							caption={name}
+							placeholder={UNKNOWN_VALUE}
+							// The decimal pad has no minus.
+							keyboardType={low < 0 ? "numbers-and-punctuation" : "decimal-pad"}
+							value={face[measure]}
+							write={(value) =>
+								value === null ? "" : writeMeasure(measure, value) + unit
+							}
+							read={(typed) => readMeasure(measure, typed)}
+							onValue={(value) =>
+								edit((result) => editFace(result, id, { [measure]: value }))
+							}
+							onFocus={onFocus}
+							frameStyle={styles.measure}
+						/>
+					);
+				})}
+			</View>
+			<CheckedField
+				multiline
+				label={t("face.field", { index, name: t("face.note") })}
+				caption={t("face.note")}
+				value={face.note}
+				read={(typed) => readWithin(typed, LENGTH_LIMITS.note)}
+				onValue={(note) => edit((result) => editFace(result, id, { note }))}
+				onFocus={onFocus}
+			/>
+		</View>
+	);
+}
+
+export function FaceEditor({ result: { faces }, edit }: EditorProps<"face">) {
+	const [smilingOnly, setSmilingOnly] = useState(false);
+	// A card stays while it is worked on, even if a half-typed smile is under 50%.
+	const [workedOn, setWorkedOn] = useState<string>();
+	if (faces.length === 0) return null;
+	const shown = faces.filter(
+		(face) => !smilingOnly || isSmiling(face) || face.id === workedOn,
+	);
+	return (
+		<>
+			<Toggle
+				label={t("face.smilingOnly")}
+				value={smilingOnly}
+				onChange={(value) => {
+					setSmilingOnly(value);
+					setWorkedOn(undefined);
+				}}
+			/>
+			{shown.length === 0 && <Words tone="muted">{t("face.nobody")}</Words>}
+			{shown.map((face) => (
+				<FaceCard
+					key={face.id}
+					face={face}
+					edit={edit}
+					onFocus={() => setWorkedOn(face.id)}
+				/>
+			))}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	badge: {
+		color: palette.ground,
+		backgroundColor: accents.face,
+		borderRadius: RADIUS,
+		overflow: "hidden",
+		paddingHorizontal: space.s,
+		paddingVertical: 2,
+	},
+	measure: { flexGrow: 1, flexBasis: 92 },
+});

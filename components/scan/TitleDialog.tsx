@@ -1,0 +1,86 @@
+import { useForm } from "@tanstack/react-form";
+import { View } from "react-native";
+import { t } from "@/config/i18n";
+import { readTitle } from "@/domain/typedInput";
+import { Pill } from "../ui/buttons";
+import { Field } from "../ui/Field";
+import { layout } from "../ui/layout";
+import { Dialog } from "../ui/Panel";
+import { Alarm } from "../ui/Words";
+
+type Submit = (title: string) => Promise<void> | void;
+
+type TitleDialogProps = {
+	heading: string;
+	title: string;
+	failure?: string;
+	onSubmit: Submit;
+	/** Another way to submit, offered after a failure. */
+	fallback?: { label: string; onSubmit: Submit };
+	onDismiss(): void;
+};
+
+export function TitleDialog({
+	heading,
+	title,
+	failure,
+	onSubmit,
+	fallback,
+	onDismiss,
+}: TitleDialogProps) {
+	const form = useForm({
+		defaultValues: { title },
+		onSubmitMeta: { submit: onSubmit },
+		onSubmit: ({ value, meta }) =>
+			meta.submit(readTitle(value.title).value ?? title),
+	});
+	const submit = () => form.handleSubmit({ submit: onSubmit });
+	return (
+		<Dialog title={heading} onDismiss={onDismiss}>
+			<form.Field
+				name="title"
+				validators={{ onChange: ({ value }) => readTitle(value).refusal }}
+			>
+				{({ state, handleChange }) => (
+					<Field
+						label={t("result.titleField")}
+						caption={t("result.titleField")}
+						value={state.value}
+						refusal={state.meta.errors[0]}
+						onChangeText={handleChange}
+						onSubmitEditing={submit}
+						returnKeyType="done"
+						autoFocus
+						selectTextOnFocus
+					/>
+				)}
+			</form.Field>
+			{failure && <Alarm>{failure}</Alarm>}
+			<View style={layout.wrap}>
+				<Pill
+					fill="dark"
+					label={t("action.cancel")}
+					style={{ flexGrow: 1 }}
+					onPress={onDismiss}
+				/>
+				<form.Subscribe selector={({ isSubmitting }) => isSubmitting}>
+					{(busy) => (
+						<Pill
+							label={t("action.save")}
+							busy={busy}
+							style={{ flexGrow: 1 }}
+							onPress={submit}
+						/>
+					)}
+				</form.Subscribe>
+			</View>
+			{failure && fallback && (
+				<Pill
+					fill="dark"
+					label={fallback.label}
+					onPress={() => form.handleSubmit({ submit: fallback.onSubmit })}
+				/>
+			)}
+		</Dialog>
+	);
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+	KeyboardAwareScrollView,
+	KeyboardStickyView,
+} from "react-native-keyboard-controller";
+import {
+	SafeAreaView,
+	useSafeAreaInsets,
+} from "react-native-safe-area-context";
+import { t } from "@/config/i18n";
+import { palette, space, TARGET } from "@/constants/theme";
+import { RoundAction } from "./buttons";
+import { ArrowLeft } from "./icons";
+import { layout } from "./layout";
+import { Words } from "./Words";
+
+type FrameProps = {
+	/** Without a title there is no header. */
+	title?: string;
+	action?: ReactNode;
+	/** Actions that stay above the keyboard. */
+	bar?: ReactNode;
+	scrolls?: boolean;
+	children?: ReactNode;
+};
+
+/** Owns a screen's safe area, header, keyboard and scrolling. */
+export function Frame({
+	title,
+	action,
+	bar,
+	scrolls = true,
+	children,
+}: FrameProps) {
+	const navigation = useNavigation();
+	const { bottom } = useSafeAreaInsets();
+	const [barHeight, setBarHeight] = useState(0);
+	return (
+		<SafeAreaView style={layout.ground}>
+			<View role="main" style={[layout.fill, layout.column]}>
+				{title !== undefined && (
+					<View style={styles.header}>
+						<RoundAction
+							icon={ArrowLeft}
+							label={t("action.back")}
+							onPress={navigation.goBack}
+						/>
+						<Words
+							role="heading"
+							size={title.length > 14 ? "strong" : "title"}
+							centred
+							numberOfLines={2}
+							style={layout.fill}
+						>
+							{title}
+						</Words>
+						{action ?? <View style={{ width: TARGET }} />}
+					</View>
+				)}
+				{scrolls ? (
+					<KeyboardAwareScrollView
+						style={layout.fill}
+						bottomOffset={barHeight + space.xl}
+						extraKeyboardSpace={-bottom}
+						keyboardShouldPersistTaps="handled"
+						contentContainerStyle={styles.content}
+					>
+						{children}
+					</KeyboardAwareScrollView>
+				) : (
+					children
+				)}
+				{bar && (
+					<KeyboardStickyView offset={{ opened: bottom }}>
+						<View
+							style={[layout.wrap, styles.bar]}
+							onLayout={({ nativeEvent }) =>
+								setBarHeight(nativeEvent.layout.height)
+							}
+						>
+							{bar}
+						</View>
+					</KeyboardStickyView>
+				)}
+			</View>
+		</SafeAreaView>
+	);
+}
+
+const styles = StyleSheet.create({
+	header: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingHorizontal: 12,
+		paddingVertical: 4,
+	},
+	content: { flexGrow: 1, gap: space.m, padding: space.l, paddingTop: space.s },
+	bar: {
+		paddingHorizontal: space.m,
+		paddingVertical: space.s,
+		borderTopWidth: 1,
+		borderTopColor: palette.hairline,
+		backgroundColor: palette.ground,
+	},
+});

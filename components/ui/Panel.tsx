@@ -1,0 +1,85 @@
+import type { ReactNode } from "react";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { palette, RADIUS, space } from "@/constants/theme";
+import { layout } from "./layout";
+import { Words } from "./Words";
+
+type PanelProps = { title: string; onDismiss(): void; children: ReactNode };
+
+function PanelBody({ title, onDismiss, children }: PanelProps) {
+	const { top, bottom } = useSafeAreaInsets();
+	return (
+		<KeyboardAvoidingView
+			behavior="padding"
+			style={[styles.scrim, { paddingTop: top + space.m }]}
+		>
+			<View
+				aria-hidden
+				style={StyleSheet.absoluteFill}
+				onStartShouldSetResponder={() => true}
+				onResponderRelease={onDismiss}
+			/>
+			<Animated.View
+				entering={FadeIn.duration(120)}
+				style={[layout.column, styles.panel]}
+				onAccessibilityEscape={onDismiss}
+			>
+				<ScrollView
+					keyboardShouldPersistTaps="handled"
+					contentContainerStyle={[
+						styles.content,
+						{ paddingBottom: bottom + space.l },
+					]}
+				>
+					<Words role="heading" size="title">
+						{title}
+					</Words>
+					{children}
+				</ScrollView>
+			</Animated.View>
+		</KeyboardAvoidingView>
+	);
+}
+
+/** A bottom panel that is a screen of its own. */
+export function Sheet(props: PanelProps) {
+	return (
+		<View role="dialog" aria-modal aria-label={props.title} style={layout.fill}>
+			<PanelBody {...props} />
+		</View>
+	);
+}
+
+/** A bottom panel over a screen, which holds focus. */
+export function Dialog(props: PanelProps) {
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			supportedOrientations={["portrait", "landscape"]}
+			aria-label={props.title}
+			onRequestClose={props.onDismiss}
+		>
+			<PanelBody {...props} />
+		</Modal>
+	);
+}
+
+const styles = StyleSheet.create({
+	scrim: {
+		flex: 1,
+		justifyContent: "flex-end",
+		backgroundColor: palette.scrim,
+	},
+	panel: {
+		flexShrink: 1,
+		backgroundColor: palette.surface,
+		borderTopLeftRadius: RADIUS,
+		borderTopRightRadius: RADIUS,
+	},
+	content: { padding: space.l, gap: space.m },
+});

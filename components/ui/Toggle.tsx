@@ -1,0 +1,51 @@
+import { Pressable, StyleSheet, View } from "react-native";
+import { palette, TARGET } from "@/constants/theme";
+import { layout } from "./layout";
+import { pressOnSpace } from "./pressOnSpace";
+import { Words } from "./Words";
+
+export function Toggle({
+	label,
+	value,
+	onChange,
+}: {
+	label: string;
+	value: boolean;
+	onChange(value: boolean): void;
+}) {
+	const flip = () => onChange(!value);
+	return (
+		<Pressable
+			role="switch"
+			aria-label={label}
+			aria-checked={value}
+			onPress={flip}
+			{...pressOnSpace(flip)}
+			style={({ pressed }) => [
+				layout.row,
+				{ minHeight: TARGET, opacity: pressed ? 0.7 : 1 },
+			]}
+		>
+			<Words style={layout.fill}>{label}</Words>
+			<View style={[styles.track, value && styles.on]}>
+				<View style={styles.thumb} />
+			</View>
+		</Pressable>
+	);
+}
+
+const styles = StyleSheet.create({
+	track: {
+		width: 50,
+		padding: 3,
+		borderRadius: 15,
+		backgroundColor: palette.outline,
+	},
+	on: { alignItems: "flex-end", backgroundColor: palette.primary },
+	thumb: {
+		width: 24,
+		height: 24,
+		borderRadius: 12,
+		backgroundColor: palette.text,
+	},
+});

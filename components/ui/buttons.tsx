@@ -1,0 +1,174 @@
+import type { ReactNode } from "react";
+import {
+	ActivityIndicator,
+	Pressable,
+	type StyleProp,
+	StyleSheet,
+	type ViewStyle,
+} from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { palette, RADIUS, space, TARGET } from "@/constants/theme";
+import type { LucideIcon } from "./icons";
+import { Words } from "./Words";
+
+type Common = {
+	label: string;
+	onPress(): void;
+	disabled?: boolean;
+	selected?: boolean;
+	style?: StyleProp<ViewStyle>;
+};
+
+export function Tappable({
+	label,
+	onPress,
+	disabled,
+	selected,
+	style,
+	children,
+}: Common & { children?: ReactNode }) {
+	const still = useReducedMotion();
+	return (
+		<Pressable
+			role="button"
+			aria-label={label}
+			aria-pressed={selected}
+			accessibilityState={{ selected, disabled }}
+			disabled={disabled}
+			onPress={() => onPress()}
+			style={({ pressed }) => [
+				style,
+				pressed && styles.pressed,
+				pressed && !still && styles.sunk,
+				disabled && styles.disabled,
+			]}
+		>
+			{children}
+		</Pressable>
+	);
+}
+
+const FILLS = {
+	primary: palette.primary,
+	destructive: palette.destructive,
+	quiet: palette.surface,
+	dark: palette.pressed,
+};
+
+type PillProps = Common & {
+	icon?: LucideIcon;
+	fill?: keyof typeof FILLS;
+	busy?: boolean;
+};
+
+export function Pill({
+	icon: Icon,
+	fill = "primary",
+	busy,
+	style,
+	...rest
+}: PillProps) {
+	return (
+		<Tappable
+			{...rest}
+			style={[styles.pill, { backgroundColor: FILLS[fill] }, style]}
+		>
+			{busy ? (
+				<ActivityIndicator aria-hidden color={palette.text} />
+			) : (
+				Icon && <Icon size={20} color={palette.text} />
+			)}
+			<Words size="strong" centred>
+				{rest.label}
+			</Words>
+		</Tappable>
+	);
+}
+
+export function Chip({
+	icon: Icon,
+	caption,
+	style,
+	...rest
+}: Common & { icon?: LucideIcon; caption?: string }) {
+	return (
+		<Tappable
+			{...rest}
+			style={[
+				styles.pill,
+				styles.chip,
+				rest.selected && styles.selected,
+				style,
+			]}
+		>
+			{Icon && <Icon size={18} color={palette.text} />}
+			<Words>{caption ?? rest.label}</Words>
+		</Tappable>
+	);
+}
+
+export function RoundAction({
+	icon: Icon,
+	color = palette.text,
+	style,
+	...rest
+}: Common & { icon: LucideIcon; color?: string }) {
+	return (
+		<Tappable
+			{...rest}
+			style={[styles.round, style, rest.selected && styles.selected]}
+		>
+			<Icon size={24} color={color} />
+		</Tappable>
+	);
+}
+
+export function BarAction({
+	icon: Icon,
+	...rest
+}: Common & { icon: LucideIcon }) {
+	return (
+		<Tappable {...rest} style={styles.barAction}>
+			<Icon size={24} color={palette.text} />
+			<Words size="small">{rest.label}</Words>
+		</Tappable>
+	);
+}
+
+const styles = StyleSheet.create({
+	pressed: { opacity: 0.7 },
+	sunk: { transform: [{ scale: 0.97 }] },
+	disabled: { opacity: 0.4 },
+	pill: {
+		minHeight: TARGET,
+		maxWidth: "100%",
+		borderRadius: RADIUS,
+		paddingHorizontal: space.l,
+		paddingVertical: space.s,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: space.s,
+	},
+	chip: {
+		minHeight: 44,
+		paddingHorizontal: space.m,
+		backgroundColor: palette.surface,
+	},
+	selected: { backgroundColor: palette.primary },
+	round: {
+		width: TARGET,
+		height: TARGET,
+		borderRadius: RADIUS,
+		alignItems: "center",
+		justifyContent: "center",
+	},
+	barAction: {
+		flexGrow: 1,
+		minWidth: TARGET,
+		minHeight: TARGET,
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 2,
+	},
+});

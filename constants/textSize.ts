@@ -1,0 +1,2 @@
+/** The system applies the person's text size. */
+export const textSize = (points: number): number => points;

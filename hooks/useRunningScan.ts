@@ -1,0 +1,79 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { type FailureReason, reasonOf } from "@/domain/failure";
+import type { Picture, SourceImage } from "@/domain/images";
+import type { ScanKind } from "@/domain/scan";
+import { prepareImage } from "@/services/images/prepareImage";
+import { temporaryImages } from "@/services/images/temporaryImages";
+import type { Progress } from "@/services/recognition/readLines";
+import { Recognizer } from "@/services/recognition/recognizer";
+import { openDraft } from "@/stores/draft";
+
+export type ScanJob = { kind: ScanKind } & (
+	| { source: "gallery"; image: SourceImage }
+	| { source: "camera"; image: Picture }
+);
+
+type RunningScan = {
+	image?: Picture;
+	progress?: Progress;
+	failure?: FailureReason;
+};
+
+function prepare(job: ScanJob): Promise<Picture> {
+	return job.source === "camera"
+		? Promise.resolve(job.image)
+		: prepareImage(job.image, job.kind);
+}
+
+/** Prepares and recognizes the job's image, and opens the draft. Leaving cancels it and frees its files. */
+export function useRunningScan(
+	job: ScanJob,
+	onDraft: () => void,
+): RunningScan & { retry(): void } {
+	const [state, setState] = useState<RunningScan>({});
+	const [retry, setRetry] = useState(() => () => {});
+	const finish = useEffectEvent(onDraft);
+
+	useEffect(() => {
+		const leaving = new AbortController();
+		const { signal } = leaving;
+		let image: Picture | undefined;
+		let drafted: Picture | undefined;
+
+		async function attempt(): Promise<void> {
+			setState({ image });
+			try {
+				image ??= await prepare(job);
+				if (signal.aborted) return;
+				setState({ image });
+				const onProgress = (progress: Progress) =>
+					!signal.aborted && setState({ image, progress });
+				const result = await Recognizer.run(job.kind, image.uri, {
+					signal,
+					onProgress,
+				});
+				if (signal.aborted) return;
+				openDraft({ kind: job.kind, source: job.source, image, result });
+				drafted = image;
+				finish();
+			} catch (error) {
+				if (!signal.aborted)
+					setState({ image, failure: reasonOf(error, "scanFailed") });
+			}
+		}
+
+		let running = attempt();
+		setRetry(() => () => {
+			running = attempt();
+		});
+		return () => {
+			leaving.abort();
+			void running.then(() => {
+				for (const made of new Set([job.image, image]))
+					if (made && made !== drafted) temporaryImages.release(made.uri);
+			});
+		};
+	}, [job]);
+
+	return { ...state, retry };
+}

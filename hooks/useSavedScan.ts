@@ -1,0 +1,34 @@
+import { useEffect, useState } from "react";
+import { createStore } from "zustand";
+import { type OpenScan, openScan } from "@/domain/openScan";
+import type { RecordProblem } from "@/domain/records";
+import { bestEffort } from "@/services/bestEffort";
+import { imageFiles } from "@/services/saved/imageFiles";
+import { loadScan } from "@/services/saved/repository";
+import { saveParkedEdits } from "@/services/saved/upkeep";
+import { releaseImageOf, type ScanStore } from "@/stores/draft";
+
+type Loaded = ScanStore | RecordProblem | "missing" | "failed";
+
+async function load(id: string): Promise<Loaded> {
+	await bestEffort(saveParkedEdits);
+	const scan = await loadScan(id);
+	if (typeof scan === "string") return scan;
+	const imageUri =
+		scan.imagePath && (await imageFiles.open(scan.imagePath).catch(() => null));
+	return createStore<OpenScan>(() => openScan(scan, imageUri));
+}
+
+/** Undefined while it loads. */
+export function useSavedScan(id: string): Loaded | undefined {
+	const [loaded, setLoaded] = useState<Loaded>();
+	useEffect(() => {
+		const loading = load(id).catch((): Loaded => "failed");
+		void loading.then(setLoaded);
+		return () =>
+			void loading.then(
+				(store) => typeof store === "object" && releaseImageOf(store),
+			);
+	}, [id]);
+	return loaded;
+}
