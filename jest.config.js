@@ -1,12 +1,39 @@
-const shared = {
-	moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
-};
+const appImports = { "^@/(.*)$": "<rootDir>/$1" };
+
+function phoneProject(platform) {
+	const preset = require(`jest-expo/${platform}/jest-preset`);
+	return {
+		preset: `jest-expo/${platform}`,
+		displayName: platform,
+		testMatch: ["<rootDir>/{app,services}/**/*.test.{ts,tsx}"],
+		testPathIgnorePatterns: ["<rootDir>/services/recognition/browser/"],
+		moduleNameMapper: {
+			...appImports,
+			"^lucide-react-native/icons/(.*)$":
+				"<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+		},
+		transform: {
+			"\\.[jt]sx?$": [
+				"babel-jest",
+				{
+					presets: ["babel-preset-expo"],
+					caller: { name: "metro", bundler: "jest", platform },
+				},
+			],
+		},
+		transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+			pattern.replace("(?!(", "(?!(@shopify/flash-list|"),
+		),
+		setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+	};
+}
 
 module.exports = {
+	testTimeout: 120_000,
 	projects: [
 		{
-			...shared,
 			displayName: "rules",
+			moduleNameMapper: appImports,
 			testMatch: [
 				"<rootDir>/{domain,scripts,services/recognition/browser}/**/*.test.ts",
 			],
@@ -14,5 +41,7 @@ module.exports = {
 				"\\.ts$": ["babel-jest", { presets: ["babel-preset-expo"] }],
 			},
 		},
+		phoneProject("ios"),
+		phoneProject("android"),
 	],
 };

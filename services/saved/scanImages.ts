@@ -17,6 +17,11 @@ export function ownerOf(fileName: string): string {
 	return fileName.split(".")[0];
 }
 
+/** The ids that have a file under their second name. */
+export function turnedOwners(fileNames: string[]): Set<string> {
+	return new Set(fileNames.filter((name) => name.includes(".b.")).map(ownerOf));
+}
+
 /** Writes the image and its thumbnail under whichever name is not in use, and returns that name. */
 export async function writeImage(
 	id: string,

@@ -5,8 +5,8 @@ import { forgetParkedEdit, parkedEdit, parkedIds } from "./parkedEdits";
 import { peers } from "./peers";
 import { recordStore } from "./recordStore";
 import { saveEdit } from "./repository";
-import { ownerOf } from "./scanImages";
-import { RECORD } from "./scanIndex";
+import { ownerOf, removeImages, turnedOwners } from "./scanImages";
+import { RECORD, readScan } from "./scanIndex";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const SWEPT_AT = "sweptAt";
@@ -30,12 +30,18 @@ export async function sweepFiles(now = Date.now()): Promise<void> {
 	if (Math.abs(now - (preferences().getNumber(SWEPT_AT) ?? 0)) < DAY_MS) return;
 	await peers.exclusively(async () => {
 		const claimed = new Set(await recordStore.ids(RECORD));
-		for (const name of await imageFiles.names()) {
+		const names = await imageFiles.names();
+		for (const name of names) {
 			if (
 				!claimed.has(ownerOf(name)) &&
 				(await imageFiles.writtenAt(name)) < now - DAY_MS
 			)
 				await imageFiles.remove([name]);
+		}
+		// An interrupted replacement leaves a second image under a claimed id.
+		for (const id of turnedOwners(names)) {
+			const scan = await readScan(id);
+			if (typeof scan !== "string") await removeImages(id, scan.imagePath);
 		}
 	});
 	preferences().set(SWEPT_AT, now);

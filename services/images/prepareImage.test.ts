@@ -1,0 +1,79 @@
+import { Image } from "expo-image";
+import { reasonOf } from "@/domain/failure";
+import { DISK_FULL, failSteps } from "@/test/fakes/faults";
+import { contentOf, filesUnder, Paths, putFile } from "@/test/fakes/fileSystem";
+import { heldNatives } from "@/test/fakes/manipulator";
+import { pickedPhoto } from "@/test/fakes/picker";
+import { prepareImage } from "./prepareImage";
+
+const workFiles = () => filesUnder(`${Paths.cache}/ImageManipulator`);
+const failureOf = (source) =>
+	prepareImage(source, "text").catch((error) => reasonOf(error, "scanFailed"));
+
+afterEach(() => expect(heldNatives.size).toBe(0));
+
+test.each([
+	["a photo shrinks to 2,048 px", "text", [4000, 3000], [2048, 1536]],
+	["a small image is not enlarged", "text", [300, 200], [300, 200]],
+	["a long receipt stays legible", "text", [1000, 8000], [1000, 8000]],
+	[
+		"a long image shrinks for other scanners",
+		"code",
+		[1000, 8000],
+		[256, 2048],
+	],
+])("%s", async (_, kind, size, expected) => {
+	const { uri, width, height } = await prepareImage(pickedPhoto(...size), kind);
+	expect([width, height]).toEqual(expected);
+	expect(workFiles()).toEqual([uri]);
+});
+
+test("a photo that EXIF turns keeps its upright shape", async () => {
+	const source = { ...pickedPhoto(3000, 4000), width: 4000, height: 3000 };
+	expect(await prepareImage(source, "text")).toMatchObject({
+		width: 1536,
+		height: 2048,
+	});
+});
+
+test("a very large photo is loaded downsampled, and the loader keeps no copy", async () => {
+	expect(await prepareImage(pickedPhoto(16000, 12000), "face")).toMatchObject({
+		width: 2048,
+		height: 1536,
+	});
+	expect(Image.loadAsync).toHaveBeenCalledTimes(1);
+	expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+	["dark ink gets a white", [0, 0, 0, 51], 204],
+	["light ink gets a black", [255, 255, 255, 51], 51],
+])("transparent %s ground", async (_, colour, grey) => {
+	const { uri } = await prepareImage(pickedPhoto(31, 20, colour), "text");
+	expect(contentOf(uri)).toEqual({
+		width: 31,
+		height: 20,
+		colour: [grey, grey, grey, 255],
+	});
+	expect(workFiles()).toEqual([uri]);
+});
+
+test.each([
+	["fileTooLarge", { bytes: 100_000_001 }],
+	["tooManyPixels", { width: 20_000, height: 12_000 }],
+	["unreadableImage", { width: 0, height: 0 }],
+])("%s is refused before decoding", async (reason, fields) => {
+	expect(await failureOf({ ...pickedPhoto(), ...fields })).toBe(reason);
+	expect(workFiles()).toEqual([]);
+});
+
+test("a corrupt file is unreadable", async () => {
+	const source = pickedPhoto();
+	putFile(source.uri, "not an image");
+	expect(await failureOf(source)).toBe("unreadableImage");
+});
+
+test("full storage is not blamed on the image", async () => {
+	failSteps(/^write/, DISK_FULL);
+	expect(await failureOf(pickedPhoto())).toBe("storageFull");
+});
