@@ -40,7 +40,8 @@ export function NewLabel({ result, edit }: EditorProps<"label">) {
 	function add(names: string): void {
 		const addition = addLabels(result, names);
 		setTyped(addition.leftOver);
-		if (addition.result === result) return setTriedBlank(true);
+		setTriedBlank(isBlank(names));
+		if (addition.result === result) return;
 		edit(() => addition.result);
 		shell.announce(t("label.added"));
 	}
