@@ -58,9 +58,9 @@ function Draft({
 	function askForTitle(): void {
 		// A name that is on the scan already is not lost by saving, but one that is too long would be.
 		const { refusal } = settle(open);
-		if (refusal?.reason === "tooLong") return notify(refusalMessage(refusal));
 		setFailure(undefined);
-		setNaming(true);
+		if (refusal?.reason === "tooLong") notify(refusalMessage(refusal));
+		else setNaming(true);
 	}
 
 	return (
