@@ -23,7 +23,7 @@ export const en = {
 	purpose: {
 		text: "Copy printed words",
 		face: "Smiles and open eyes",
-		label: "Name what's in a photo",
+		label: "Name what you see",
 		code: "QR and barcodes",
 	},
 	empty: {
