@@ -65,7 +65,8 @@ export function ScreenStack() {
 			onStateChange={(state) => setAwayFromHome(Boolean(state?.index))}
 		>
 			<Stack.Navigator
-				screenOptions={{ headerShown: false }}
+				// A swipe back from anywhere would take the drags meant for the confidence slider.
+				screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
 				screenLayout={({ navigation, children }) => (
 					<CrashGuard onHome={() => navigation.popTo("Home")}>
 						{children}
