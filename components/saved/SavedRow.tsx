@@ -67,6 +67,8 @@ export const SavedRow = memo(function SavedRow({
 			<View style={[layout.hairline, styles.row]}>
 				<Pressable
 					role="button"
+					// react-native-web otherwise reports the press 50 ms late, after a quick drag began.
+					{...{ delayPressIn: 0 }}
 					onPressIn={() => {
 						dragged.current = false;
 					}}

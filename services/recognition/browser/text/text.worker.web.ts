@@ -31,11 +31,14 @@ async function loadModels(): Promise<Models> {
 		network(TEXT_FILES.reader),
 		network(TEXT_FILES.latinHead),
 		download(TEXT_FILES.language).then((file) => file.json()),
+		kernels,
 	]);
 	return { detector, reader, latinHead, alphabet, spelling: spellingOf(words) };
 }
 
 const models = loadModels();
+// A failure is reported by the calls that wait for the models.
+models.catch(() => {});
 const canvas = new OffscreenCanvas(1, 1);
 let image: Pixels;
 
