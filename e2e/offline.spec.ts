@@ -1,0 +1,43 @@
+import { serve } from "../scripts/serve";
+import { appOn } from "./support/app";
+import {
+	LINK,
+	PAGE_TEXT,
+	party,
+	printed,
+	threeFaces,
+	twoCodes,
+} from "./support/images";
+import { expect, test } from "./support/test";
+
+test.use({ serviceWorkers: "allow" });
+
+test("check 1: after one visit, text and the other scanners work offline", async ({
+	page,
+	context,
+}) => {
+	// A server of its own, so that it can be shut: offline mode alone may not reach workers.
+	const site = await serve(process.env.APP_DIR ?? "dist");
+	const app = await appOn(page, site.url);
+	await page.waitForFunction(() => navigator.serviceWorker.controller);
+	await site.close();
+	await context.setOffline(true);
+	await page.reload();
+
+	await app.scan("Text", printed());
+	await expect(app.field("Scanned text")).toHaveValue(PAGE_TEXT);
+	await app.press("Discard");
+	await app.scan("Label", party());
+	await expect(app.button("Rename Person")).toBeVisible();
+	await app.press("Discard");
+	await app.scan("Face", threeFaces());
+	await expect(app.boxes()).toHaveCount(3);
+	await app.press("Discard");
+	await app.scan("Codes", twoCodes());
+	await expect(app.field("Code 1 value")).toHaveValue(LINK);
+	const fonts = await page.evaluate(() =>
+		[...document.fonts].map(({ status }) => status),
+	);
+	expect(fonts).toContain("loaded");
+	expect(fonts).not.toContain("error");
+});

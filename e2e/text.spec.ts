@@ -1,0 +1,75 @@
+import { blankWall, PAGE_LINES, PAGE_TEXT, printed } from "./support/images";
+import { expect, test } from "./support/test";
+
+test("check 2: an edited word is saved and survives a reload", async ({
+	app,
+	page,
+}) => {
+	const edited = PAGE_TEXT.replace("harbour", "marina");
+	await app.scan("Text", printed());
+	await app.field("Scanned text").fill(edited);
+	await app.save();
+	await page.reload();
+	await app.press("Saved");
+	await expect(app.rows()).toHaveCount(1);
+	await app.button(/^Text .* · /).click();
+	await expect(app.field("Scanned text")).toHaveValue(edited);
+	await app.press("Revert to original");
+	await app.answer("Revert");
+	await expect(app.field("Scanned text")).toHaveValue(PAGE_TEXT);
+});
+
+test("check 4: a blank wall gives the handwriting message", async ({ app }) => {
+	await app.scan("Text", blankWall());
+	await expect(
+		app.words(/No printed Latin-alphabet text found. Handwriting isn't/),
+	).toBeVisible();
+	await expect(app.button("Share")).toBeDisabled();
+	await expect(app.button("Save")).toBeEnabled();
+});
+
+test("Join lines makes a paragraph of wrapped lines, and undoes it", async ({
+	app,
+}) => {
+	const lines = [
+		"The ferry leaves the north pier on the hour and",
+		"calls at each of the three islands before it turns",
+		"for home in the evening.",
+	];
+	await app.scan("Text", printed(lines));
+	await app.press("Join lines");
+	await expect(app.field("Scanned text")).toHaveValue(lines.join(" "));
+	await app.press("Join lines");
+	await expect(app.field("Scanned text")).toHaveValue(lines.join("\n"));
+});
+
+test("Rotate turns the image and reads it again", async ({ app }) => {
+	await app.scan("Text", printed());
+	await app.press("Rotate");
+	await expect
+		.poll(async () => {
+			const box = await app.role("img", "Scanned image").boundingBox();
+			return box && box.height > box.width;
+		})
+		.toBe(true);
+	await expect(app.field("Scanned text")).toHaveValue(PAGE_TEXT);
+});
+
+test("tapping a block copies that block alone", async ({ app, page }) => {
+	await app.scan("Text", printed([PAGE_LINES[0], "", "", "", PAGE_LINES[2]]));
+	await expect(app.boxes()).toHaveCount(2);
+	const { x, y, width, height } = await app.boxes().last().boundingBox();
+	await page.mouse.click(x + width / 2, y + height / 2);
+	await expect.poll(app.clipboard).toBe(PAGE_LINES[2]);
+});
+
+test("discarding an edited draft asks first", async ({ app }) => {
+	await app.scan("Text", blankWall());
+	await app.field("Scanned text").fill("Typed by hand");
+	await app.press("Discard");
+	await app.answer("Keep editing");
+	await expect(app.field("Scanned text")).toHaveValue("Typed by hand");
+	await app.press("Discard");
+	await app.answer("Discard");
+	await expect(app.button("Settings")).toBeEnabled();
+});
