@@ -116,6 +116,8 @@ export function SavedList({ navigation }: RouteProps<"SavedList">) {
 			</View>
 			<FlashList
 				data={found}
+				// Rows drawn ahead of the screen are redrawn at every key of a search.
+				drawDistance={80}
 				keyExtractor={({ id }) => id}
 				renderItem={({ item }) => <SavedRow scan={item} onOpen={open} />}
 				maintainVisibleContentPosition={{ disabled: true }}

@@ -18,7 +18,9 @@ const INSTALL_PLACES = [
 export function installedChromium(): string | undefined {
 	const onPath = (process.env.PATH ?? "")
 		.split(path.delimiter)
-		.flatMap((folder: string) => COMMANDS.map((command) => path.join(folder, command)));
+		.flatMap((folder: string) =>
+			COMMANDS.map((command) => path.join(folder, command)),
+		);
 	return (
 		process.env.CHROME_PATH ?? [...onPath, ...INSTALL_PLACES].find(existsSync)
 	);

@@ -1,5 +1,6 @@
 import { execFileSync } from "node:child_process";
 import { cp, mkdtemp, rm } from "node:fs/promises";
+import { createRequire } from "node:module";
 import path from "node:path";
 import { writeIcons } from "./icons";
 import { writeServiceWorker } from "./serviceWorker";
@@ -14,7 +15,7 @@ async function writePage(outDir: string): Promise<void> {
 		execFileSync(
 			process.execPath,
 			[
-				require.resolve("expo/bin/cli"),
+				createRequire(__filename).resolve("expo/bin/cli"),
 				"export",
 				"-p",
 				"web",

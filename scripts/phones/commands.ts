@@ -1,4 +1,5 @@
 import { execFileSync } from "node:child_process";
+import { createRequire } from "node:module";
 import path from "node:path";
 
 export const ROOT = path.resolve(__dirname, "../..");
@@ -16,5 +17,9 @@ export function outputOf(program: string, args: string[], cwd = ROOT): string {
 }
 
 export function runExpo(args: string[], cwd = ROOT): void {
-	outputOf(process.execPath, [require.resolve("expo/bin/cli"), ...args], cwd);
+	outputOf(
+		process.execPath,
+		[createRequire(__filename).resolve("expo/bin/cli"), ...args],
+		cwd,
+	);
 }

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import fs from "node:fs";
+import { createRequire } from "node:module";
 import path from "node:path";
 import { outputOf, PLATFORMS, ROOT } from "./commands";
 
@@ -21,7 +22,7 @@ export function checkAutolinking(): void {
 	for (const platform of PLATFORMS) {
 		const { dependencies }: Linked = JSON.parse(
 			outputOf(process.execPath, [
-				require.resolve("expo/bin/autolinking"),
+				createRequire(__filename).resolve("expo/bin/autolinking"),
 				"react-native-config",
 				"--json",
 				"--platform",
