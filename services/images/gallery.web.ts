@@ -1,4 +1,6 @@
 import type { SourceImage } from "@/domain/images";
+import { measure } from "./measure";
+import { addressOf } from "./temporaryImages.web";
 import type { Gallery } from "./types";
 
 // expo-image-picker goes by a file's name in a browser, and so turns down misnamed images.
@@ -15,20 +17,14 @@ function chooseFile(): Promise<File | undefined> {
 	}).finally(() => input.remove());
 }
 
-/** An image element reads the size from the header, and leaves it at 0 for anything else. */
-function sourceOf(file: File): Promise<SourceImage> {
-	const uri = URL.createObjectURL(file.slice());
-	const image = new Image();
-	return new Promise((resolve) => {
-		image.onload = image.onerror = () =>
-			resolve({
-				uri,
-				width: image.naturalWidth,
-				height: image.naturalHeight,
-				bytes: file.size,
-			});
-		image.src = uri;
-	});
+async function sourceOf(file: File): Promise<SourceImage> {
+	const uri = addressOf(file.slice());
+	const picture = await measure(uri).catch(() => ({
+		uri,
+		width: 0,
+		height: 0,
+	}));
+	return { ...picture, bytes: file.size };
 }
 
 export const gallery: Gallery = {

@@ -1,26 +1,41 @@
 import { transfer } from "comlink";
-import type { Picture } from "@/domain/images";
+import { type Picture, RECOGNIZER_SIDE } from "@/domain/images";
 import { workerClient } from "../workerClient.web";
 import type { Encoded, PixelsApi } from "./pixels.worker.web";
+import { addressOf, blobAt } from "./temporaryImages.web";
 import type { Pixels } from "./types";
 
 const worker = workerClient<PixelsApi>("pixels");
 
 function pictureOf({ blob, width, height }: Encoded): Picture {
-	return { uri: URL.createObjectURL(blob), width, height };
+	return { uri: addressOf(blob), width, height };
 }
 
 export async function encodeFrame(frame: ImageBitmap): Promise<Picture> {
 	return pictureOf(
-		await worker.call((api) => api.redraw(transfer(frame, [frame]), {})),
+		await worker.call((api) =>
+			api.redraw(transfer(frame, [frame]), { longSide: RECOGNIZER_SIDE }),
+		),
 	);
+}
+
+/** Null if it is no image. */
+export function shrunkBitmap(
+	uri: string,
+	longSide: number,
+): Promise<ImageBitmap | null> {
+	const image = blobAt(uri);
+	return worker.call((api) => api.shrink(image, longSide));
 }
 
 export const pixels: Pixels = {
 	async decode({ uri }, longSide) {
-		const encoded = await worker.call((api) => api.decode(uri, longSide));
+		const file = blobAt(uri);
+		const encoded = await worker.call((api) => api.decode(file, longSide));
 		return encoded && pictureOf(encoded);
 	},
-	redraw: async (uri, redrawing) =>
-		pictureOf(await worker.call((api) => api.redraw(uri, redrawing))),
+	async redraw(uri, redrawing) {
+		const image = blobAt(uri);
+		return pictureOf(await worker.call((api) => api.redraw(image, redrawing)));
+	},
 };

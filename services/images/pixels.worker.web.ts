@@ -1,4 +1,4 @@
-import { expose } from "comlink";
+import { expose, transfer } from "comlink";
 import { type Size, turnedSize } from "@/domain/geometry";
 import { GROUND_SAMPLE_SIDE, groundFor, shrunkTo } from "@/domain/images";
 import { JPEG_QUALITY, type Redrawing } from "./types";
@@ -71,17 +71,23 @@ async function encode(
 	return { blob, width, height };
 }
 
-async function load(uri: string): Promise<ImageBitmap> {
-	return createImageBitmap(await (await fetch(uri)).blob());
-}
-
 const api = {
-	async decode(uri: string, longSide: number): Promise<Encoded | null> {
-		const bitmap = await load(uri).catch(() => null);
+	async decode(file: Blob, longSide: number): Promise<Encoded | null> {
+		const bitmap = await createImageBitmap(file).catch(() => null);
 		return bitmap && encode(bitmap, { longSide }, true);
 	},
-	redraw: async (source: string | ImageBitmap, redrawing: Redrawing) =>
-		encode(typeof source === "string" ? await load(source) : source, redrawing),
+	async shrink(image: Blob, longSide: number): Promise<ImageBitmap | null> {
+		const bitmap = await createImageBitmap(image).catch(() => null);
+		if (!bitmap) return null;
+		const shrunk = draw(bitmap, { longSide }).canvas.transferToImageBitmap();
+		bitmap.close();
+		return transfer(shrunk, [shrunk]);
+	},
+	redraw: async (source: Blob | ImageBitmap, redrawing: Redrawing) =>
+		encode(
+			source instanceof Blob ? await createImageBitmap(source) : source,
+			redrawing,
+		),
 };
 
 export type PixelsApi = typeof api;

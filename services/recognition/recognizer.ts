@@ -1,10 +1,10 @@
-import { Image } from "react-native";
 import { codeResultOf } from "@/domain/codes";
 import { faceResultOf } from "@/domain/faces";
 import type { Picture } from "@/domain/images";
 import { labelResultOf } from "@/domain/labels";
 import type { Results, ScanKind } from "@/domain/scan";
 import { textResultOf } from "@/domain/textEdits";
+import { measure } from "../images/measure";
 import { engines } from "./engines";
 import { type ReadOptions, readLines } from "./readLines";
 
@@ -27,16 +27,6 @@ const READERS: {
 			engines.code.limit,
 		),
 };
-
-function measure(uri: string): Promise<Picture> {
-	return new Promise((resolve, reject) =>
-		Image.getSize(
-			uri,
-			(width, height) => resolve({ uri, width, height }),
-			reject,
-		),
-	);
-}
 
 export const Recognizer = {
 	/** Takes a prepared image. Finding nothing gives an empty result, not an error. */

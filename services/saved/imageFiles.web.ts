@@ -1,4 +1,5 @@
 import { clear, createStore, delMany, get, keys, set } from "idb-keyval";
+import { addressOf, blobAt } from "../images/temporaryImages.web";
 import type { ImageFiles } from "./types";
 
 // Bytes and not a Blob: Safari's private windows refuse Blobs, and a stored Blob ends with its record.
@@ -9,7 +10,7 @@ const store = createStore("scan-images", "images");
 export const imageFiles: ImageFiles = {
 	async put(name, sourceUri) {
 		const image: StoredImage = {
-			bytes: await (await fetch(sourceUri)).arrayBuffer(),
+			bytes: await blobAt(sourceUri).arrayBuffer(),
 			writtenAt: Date.now(),
 		};
 		await set(name, image, store);
@@ -17,7 +18,7 @@ export const imageFiles: ImageFiles = {
 	async open(name) {
 		const image = await get<StoredImage>(name, store);
 		return image
-			? URL.createObjectURL(new Blob([image.bytes], { type: "image/jpeg" }))
+			? addressOf(new Blob([image.bytes], { type: "image/jpeg" }))
 			: null;
 	},
 	remove: (names) => delMany(names, store),

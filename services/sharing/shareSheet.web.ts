@@ -1,3 +1,4 @@
+import { blobAt } from "../images/temporaryImages.web";
 import type { ShareSheet } from "./types";
 
 const FILE_NAME = "scan.jpg";
@@ -12,7 +13,7 @@ function download(imageUri: string): void {
 export const shareSheet: ShareSheet = async (text, imageUri) => {
 	const image =
 		imageUri &&
-		new File([await (await fetch(imageUri)).blob()], FILE_NAME, {
+		new File([blobAt(imageUri)], FILE_NAME, {
 			type: "image/jpeg",
 		});
 	const data = image ? { text, files: [image] } : { text };

@@ -12,9 +12,9 @@ export function exposeFinder<Model, Finding>(
 		async load() {
 			await loading;
 		},
-		async find(imageUri) {
+		async find(image) {
 			const model = await loading;
-			const photo = await openPhoto(imageUri);
+			const photo = await openPhoto(image);
 			try {
 				return await search(model, photo);
 			} finally {

@@ -1,9 +1,9 @@
 import type { Photo } from "./photo";
 
 export async function openPhoto(
-	imageUri: string,
+	image: Blob,
 ): Promise<Photo & { close(): void }> {
-	const bitmap = await createImageBitmap(await (await fetch(imageUri)).blob());
+	const bitmap = await createImageBitmap(image);
 	return {
 		width: bitmap.width,
 		height: bitmap.height,

@@ -14,7 +14,7 @@ export type MapPlan = Size & { scale: number; frame: Strip; bands: Band[] };
 
 /** Context either side of a seam. */
 const MARGIN = 32;
-/** Bounds a worker's memory, which is about 160 bytes a cell. */
+/** Bounds a worker's memory, which is about 90 bytes a cell. */
 const MAX_BAND_CELLS = 300_000;
 const MIN_BAND_ROWS = 128;
 

@@ -1,5 +1,6 @@
 import { expose } from "comlink";
 import type { Size } from "@/domain/geometry";
+import { RECOGNIZER_SIDE } from "@/domain/images";
 import type { Band, MapPlan } from "./bands";
 import { TEXT_FILES } from "./files";
 import { detectBand, type Models, readStrip } from "./imageReader";
@@ -39,29 +40,36 @@ async function loadModels(): Promise<Models> {
 const models = loadModels();
 // A failure is reported by the calls that wait for the models.
 models.catch(() => {});
-const canvas = new OffscreenCanvas(1, 1);
-let image: Pixels;
+const ROWS_AT_ONCE = 128;
+// One buffer serves every image, since a worker is slow to collect large garbage.
+const image: Pixels = {
+	width: 0,
+	height: 0,
+	data: new Uint8ClampedArray(4 * RECOGNIZER_SIDE ** 2),
+};
 
 const api = {
 	async load(): Promise<void> {
 		await models;
 	},
 	/** Every worker decodes the image for itself, as they can share no memory. */
-	async open(uri: string): Promise<Size> {
-		const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+	async open(file: Blob): Promise<Size> {
+		const bitmap = await createImageBitmap(file);
 		const { width, height } = bitmap;
-		const context = Object.assign(canvas, { width, height }).getContext("2d", {
+		const context = new OffscreenCanvas(width, ROWS_AT_ONCE).getContext("2d", {
 			willReadFrequently: true,
 		});
 		if (!context) throw new Error("The image could not be drawn");
-		context.drawImage(bitmap, 0, 0);
+		for (let top = 0; top < height; top += ROWS_AT_ONCE) {
+			context.drawImage(bitmap, 0, -top);
+			const rows = Math.min(ROWS_AT_ONCE, height - top);
+			image.data.set(
+				context.getImageData(0, 0, width, rows).data,
+				4 * width * top,
+			);
+		}
 		bitmap.close();
-		image = {
-			width,
-			height,
-			data: context.getImageData(0, 0, width, height).data,
-		};
-		canvas.width = 0;
+		Object.assign(image, { width, height });
 		return { width, height };
 	},
 	detect: async (plan: MapPlan, band: Band) =>

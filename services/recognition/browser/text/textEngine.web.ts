@@ -1,5 +1,6 @@
 import type { TextLine } from "@/domain/findings";
 import type { Size } from "@/domain/geometry";
+import { blobAt } from "@/services/images/temporaryImages.web";
 import type { EngineOptions, Engines } from "@/services/recognition/engine";
 import { workerClient } from "@/services/workerClient.web";
 import { placeInImage, planMap } from "./bands";
@@ -55,8 +56,8 @@ async function detect(
 const characterCount = (lines: TextLine[]) =>
 	lines.reduce((sum, { text }) => sum + text.length, 0);
 
-async function scan(uri: string, { signal, live }: EngineOptions) {
-	const [image] = await shareJobs(pool, pool, (api) => api.open(uri), signal);
+async function scan(file: Blob, { signal, live }: EngineOptions) {
+	const [image] = await shareJobs(pool, pool, (api) => api.open(file), signal);
 	const readAt = async (pixels: number) => {
 		const strips = await detect(image, pixels, 0, signal);
 		const angle = commonAngle(strips);
@@ -83,7 +84,7 @@ export const textEngine: Engines["text"] = {
 		for (const worker of pool) worker.call((api) => api.load()).catch(() => {});
 	},
 	find(uri, options) {
-		const lines = lastScan.then(() => scan(uri, options));
+		const lines = lastScan.then(() => scan(blobAt(uri), options));
 		lastScan = lines.catch(() => {});
 		return lines;
 	},

@@ -6,7 +6,10 @@ export const DETECTOR_GRID = 32;
 /** PP-OCRv4's detector: for each pixel, the chance (0 to 255) that it is in the core of a line. */
 export function detectText(network: Network, image: Grid): Uint8Array {
 	const logits = network.run(image, (input) => {
-		const merged = network.apply(pyramid(network, backbone(network, input)), 2);
+		const features = network.keepOnly(backbone(network, input));
+		const levels = network.keepOnly(pyramid(network, features));
+		const [narrowed] = network.keepOnly([network.apply(network.join(levels))]);
+		const merged = network.apply(narrowed);
 		// A transposed 2×2 convolution is a dense layer whose outputs are four pixels.
 		const doubled = {
 			...merged,
@@ -40,9 +43,9 @@ function backbone(network: Network, input: Tensor): Tensor[] {
 	);
 }
 
-function pyramid(network: Network, features: Tensor[]): Tensor {
+function pyramid(network: Network, features: Tensor[]): Tensor[] {
 	const refine = (level: Tensor) => network.excite(network.apply(level), 1);
 	const levels = [...features].reverse().map(refine);
 	levels.reduce((coarse, fine) => network.add(fine, coarse));
-	return network.join(levels.map(refine));
+	return levels.map(refine);
 }

@@ -44,8 +44,15 @@ export class Network {
 		const tensor = this.create(input);
 		this.view(tensor).set(input.values);
 		const result = forward(tensor);
-		for (const address of this.held) this.release(address);
+		this.keepOnly([]);
 		return result;
+	}
+
+	/** Frees all other tensors. The kernels' memory never shrinks, so its peak is its size. */
+	keepOnly(tensors: Tensor[]): Tensor[] {
+		for (const held of this.held)
+			if (!tensors.some(({ address }) => address === held)) this.release(held);
+		return tensors;
 	}
 
 	read(tensor: Tensor): Grid {

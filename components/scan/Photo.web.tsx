@@ -1,0 +1,48 @@
+import { useEffect, useRef, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { bestEffort } from "@/services/bestEffort";
+import { shrunkBitmap } from "@/services/images/pixels.web";
+
+/** Detail to spare for pinching in. */
+const ZOOM = 2;
+/** A long screenshot's canvas stays within what graphics chips can hold. */
+const MAX_SIDE = 8192;
+
+/** Fills its parent. A canvas, since Chromium keeps the pixels of every image element that it ever showed. */
+export function Photo({ uri, label = "" }: { uri: string; label?: string }) {
+	const canvas = useRef<HTMLCanvasElement>(null);
+	const [side, setSide] = useState(0);
+	const { scale } = useWindowDimensions();
+	const longSide = Math.min(MAX_SIDE, side * scale * ZOOM);
+
+	useEffect(() => {
+		const context = canvas.current?.getContext("bitmaprenderer");
+		if (!context || longSide === 0) return;
+		let wanted = true;
+		void bestEffort(async () => {
+			const bitmap = await shrunkBitmap(uri, longSide);
+			if (wanted) context.transferFromImageBitmap(bitmap);
+			else bitmap?.close();
+		});
+		return () => {
+			wanted = false;
+			context.transferFromImageBitmap(null);
+		};
+	}, [uri, longSide]);
+
+	return (
+		<View
+			{...(label && { role: "img", "aria-label": label })}
+			style={StyleSheet.absoluteFill}
+			onLayout={({ nativeEvent: { layout } }) =>
+				// The largest so far, so that an opening keyboard does not redraw it.
+				setSide((known) => Math.max(known, layout.width, layout.height))
+			}
+		>
+			<canvas
+				ref={canvas}
+				style={{ width: "100%", height: "100%", objectFit: "contain" }}
+			/>
+		</View>
+	);
+}
