@@ -49,6 +49,13 @@ export async function checkAndroidProject(project: string): Promise<void> {
 	);
 	assert.equal(stateIn(main, "CAMERA"), "asked", "The app needs CAMERA");
 
+	const activity = AndroidConfig.Manifest.getMainActivityOrThrow(main).$;
+	for (const setting of ["orientation", "fontScale", "density", "locale"])
+		assert(
+			activity["android:configChanges"]?.split("|").includes(setting),
+			`A change of ${setting} must not restart the activity`,
+		);
+
 	const application = AndroidConfig.Manifest.getMainApplicationOrThrow(main).$;
 	assert.equal(
 		application["android:allowBackup"],
@@ -83,6 +90,8 @@ export function checkIosProject(project: string): void {
 	for (const key of [
 		"NSCameraUsageDescription",
 		"NSPhotoLibraryUsageDescription",
+		// Without it, Save Image in the share sheet crashes the app.
+		"NSPhotoLibraryAddUsageDescription",
 	])
 		assert(plist.includes(key), `Info.plist needs ${key}`);
 	assert(
