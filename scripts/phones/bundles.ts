@@ -8,6 +8,10 @@ const BROWSER_PACKAGES =
 const BROWSER_OR_TEST_CODE =
 	/^\/?(test|e2e|scripts|services\/recognition\/browser)\/|\/testing\/|\.(web|test)\.[jt]sx?$/;
 
+// Compiling catches syntax and regular expressions that a browser takes and a phone doesn't.
+const HAS_HERMES_COMPILER =
+	process.platform !== "linux" || process.arch === "x64";
+
 function isStray(source: string): boolean {
 	return (
 		source.includes("node_modules/") ? BROWSER_PACKAGES : BROWSER_OR_TEST_CODE
@@ -29,8 +33,7 @@ export function checkBundles(output: string): void {
 	runExpo([
 		"export",
 		...PLATFORMS.flatMap((platform) => ["--platform", platform]),
-		// Hermes ships no compiler for Linux on Arm.
-		"--no-bytecode",
+		...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
 		"--source-maps",
 		"--output-dir",
 		output,
