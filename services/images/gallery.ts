@@ -23,7 +23,7 @@ export const gallery: Gallery = {
 			await launchImageLibraryAsync({
 				mediaTypes: ["images"],
 				quality: 1,
-				// The manipulator rejects HDR HEIC files.
+				// iOS then converts formats such as RAW to one that the manipulator reads.
 				preferredAssetRepresentationMode:
 					UIImagePickerPreferredAssetRepresentationMode.Compatible,
 			}),
