@@ -255,7 +255,7 @@ export const en = {
 		stored:
 			"Scanning runs on this device, with no account or server. Your scans, their images and these settings are stored only here and are left out of backups. Uninstalling the app, or clearing the site's data in a browser, deletes them.",
 		mlKit:
-			"Phones scan with Google's ML Kit. On iOS it can send Google usage and performance figures, which the app can't turn off; Google states that these hold no images or results. On Android the app has no network access.",
+			"Phones scan with Google's ML Kit. On iOS it can check for updates and send Google usage and performance figures, with the device model and an identifier for this installation. The app can't turn that off. Google states that your images are not sent. On Android the app has no network access.",
 		limits: "Text scanning reads printed Latin-alphabet text, not handwriting.",
 	},
 } as const;
