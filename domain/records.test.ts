@@ -118,7 +118,7 @@ describe("a summary", () => {
 	test("is read back only when whole and of this version", () => {
 		const summary = summaryOf(park);
 		expect(readSummary(JSON.stringify(summary))).toEqual(summary);
-		for (const stored of [undefined, "{", "null"])
+		for (const stored of ["", "{", "null"])
 			expect(readSummary(stored)).toBeUndefined();
 		for (const key of [
 			"version",

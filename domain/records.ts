@@ -53,13 +53,8 @@ export function summaryOf<Kind extends ScanKind>(
 }
 
 /** Checked by hand: a schema would take longer than all else in opening a long list. */
-export function readSummary(
-	stored: string | undefined,
-): ScanSummary | undefined {
-	const summary =
-		stored === undefined
-			? undefined
-			: (parseJson(stored) as ScanSummary | undefined);
+export function readSummary(stored: string): ScanSummary | undefined {
+	const summary = parseJson(stored) as ScanSummary | undefined;
 	const whole =
 		summary?.version === FORMAT_VERSION &&
 		SCAN_KINDS.includes(summary.kind) &&

@@ -28,8 +28,12 @@ let queue = Promise.resolve();
 
 async function loadAll(): Promise<void> {
 	changedIds.clear();
-	const listing = await listScans();
-	useSavedList.setState({ ...listing, status: "ready", searchable: false });
+	useSavedList.setState({ searchable: false });
+	const listing = await listScans((summaries) => {
+		if (summaries.length > 0)
+			useSavedList.setState({ summaries, status: "ready" });
+	});
+	useSavedList.setState({ ...listing, status: "ready" });
 	// The rows show first; the search texts are far larger.
 	const searchTexts = await readSearchTexts();
 	for (const [id, text] of listing.searchTexts) searchTexts.set(id, text);

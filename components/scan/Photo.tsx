@@ -15,3 +15,5 @@ export function Photo({ uri, label = "" }: { uri: string; label?: string }) {
 		/>
 	);
 }
+
+export const SmallPhoto = Photo;

@@ -21,8 +21,10 @@ export function Photo({ uri, label = "" }: { uri: string; label?: string }) {
 		let wanted = true;
 		void bestEffort(async () => {
 			const bitmap = await shrunkBitmap(uri, longSide);
-			if (wanted) context.transferFromImageBitmap(bitmap);
-			else bitmap?.close();
+			if (!wanted || !bitmap) return bitmap?.close();
+			context.canvas.width = bitmap.width;
+			context.canvas.height = bitmap.height;
+			context.transferFromImageBitmap(bitmap);
 		});
 		return () => {
 			wanted = false;
@@ -45,4 +47,9 @@ export function Photo({ uri, label = "" }: { uri: string; label?: string }) {
 			/>
 		</View>
 	);
+}
+
+/** For thumbnails, whose pixels are too few to matter. */
+export function SmallPhoto({ uri }: { uri: string }) {
+	return <img src={uri} alt="" draggable={false} width="100%" height="100%" />;
 }

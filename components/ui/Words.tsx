@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { palette, typeScale } from "@/constants/theme";
 import { shell } from "@/services/shell";
 
@@ -20,9 +20,10 @@ export function Words({
 		<Text
 			{...rest}
 			style={[
-				typeScale[size],
-				{ color: palette[tone], flexShrink: 1 },
-				centred && { textAlign: "center" },
+				styles.words,
+				sizes[size],
+				styles[tone],
+				centred && styles.centred,
 				style,
 			]}
 		/>
@@ -41,3 +42,13 @@ export function Alarm({
 		</Words>
 	);
 }
+
+// A browser turns sheets into classes once, and works inline styles out at every drawing.
+const sizes = StyleSheet.create(typeScale);
+const styles = StyleSheet.create({
+	words: { flexShrink: 1 },
+	text: { color: palette.text },
+	muted: { color: palette.muted },
+	error: { color: palette.error },
+	centred: { textAlign: "center" },
+});

@@ -8,6 +8,7 @@ import {
 } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { palette, RADIUS, space, TARGET } from "@/constants/theme";
+import { Glyph } from "./Glyph";
 import type { LucideIcon } from "./icons";
 import { Words } from "./Words";
 
@@ -62,7 +63,7 @@ type PillProps = Common & {
 };
 
 export function Pill({
-	icon: Icon,
+	icon,
 	fill = "primary",
 	busy,
 	style,
@@ -76,7 +77,7 @@ export function Pill({
 			{busy ? (
 				<ActivityIndicator aria-hidden color={palette.text} />
 			) : (
-				Icon && <Icon size={20} color={palette.text} />
+				icon && <Glyph icon={icon} size={20} color={palette.text} />
 			)}
 			<Words size="strong" centred>
 				{rest.label}
@@ -86,7 +87,7 @@ export function Pill({
 }
 
 export function Chip({
-	icon: Icon,
+	icon,
 	caption,
 	style,
 	...rest
@@ -101,14 +102,14 @@ export function Chip({
 				style,
 			]}
 		>
-			{Icon && <Icon size={18} color={palette.text} />}
+			{icon && <Glyph icon={icon} size={18} color={palette.text} />}
 			<Words>{caption ?? rest.label}</Words>
 		</Tappable>
 	);
 }
 
 export function RoundAction({
-	icon: Icon,
+	icon,
 	color = palette.text,
 	style,
 	...rest
@@ -118,18 +119,15 @@ export function RoundAction({
 			{...rest}
 			style={[styles.round, style, rest.selected && styles.selected]}
 		>
-			<Icon size={24} color={color} />
+			<Glyph icon={icon} size={24} color={color} />
 		</Tappable>
 	);
 }
 
-export function BarAction({
-	icon: Icon,
-	...rest
-}: Common & { icon: LucideIcon }) {
+export function BarAction({ icon, ...rest }: Common & { icon: LucideIcon }) {
 	return (
 		<Tappable {...rest} style={styles.barAction}>
-			<Icon size={24} color={palette.text} />
+			<Glyph icon={icon} size={24} color={palette.text} />
 			<Words size="small">{rest.label}</Words>
 		</Tappable>
 	);

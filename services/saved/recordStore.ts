@@ -19,6 +19,8 @@ function ids(prefix: string): string[] {
 export const recordStore: RecordStore = {
 	get: async (key) => store().getString(key),
 	ids: async (prefix) => ids(prefix),
+	values: async (prefix) =>
+		ids(prefix).map((id) => store().getString(prefix + id) ?? ""),
 	entries: async (prefix) =>
 		new Map(
 			ids(prefix).map((id) => [id, store().getString(prefix + id) ?? ""]),

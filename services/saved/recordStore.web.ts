@@ -15,14 +15,19 @@ async function idsIn(
 	return keys.map((key) => String(key).slice(prefix.length));
 }
 
+function valuesIn(records: IDBObjectStore, prefix: string): Promise<string[]> {
+	return promisifyRequest(records.getAll(startingWith(prefix)));
+}
+
 export const recordStore: RecordStore = {
 	get: (key) => get(key, store),
 	ids: (prefix) => store("readonly", (records) => idsIn(records, prefix)),
+	values: (prefix) => store("readonly", (records) => valuesIn(records, prefix)),
 	entries: (prefix) =>
 		store("readonly", async (records) => {
 			const [ids, values] = await Promise.all([
 				idsIn(records, prefix),
-				promisifyRequest(records.getAll(startingWith(prefix))),
+				valuesIn(records, prefix),
 			]);
 			return new Map(ids.map((id, position) => [id, values[position]]));
 		}),

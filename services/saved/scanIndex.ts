@@ -41,19 +41,24 @@ export type Listing = {
 	searchTexts: Map<string, string>;
 };
 
-export function listScans(): Promise<Listing> {
+/** `onIndexed` gets the scans that have a summary, before the slower search for those that lack one. */
+export function listScans(
+	onIndexed?: (summaries: ScanSummary[]) => void,
+): Promise<Listing> {
 	return peers.exclusively(async () => {
-		const [ids, stored] = await Promise.all([
-			recordStore.ids(RECORD),
-			recordStore.entries(SUMMARY),
-		]);
+		const indexed = new Map<string, ScanSummary>();
+		for (const stored of await recordStore.values(SUMMARY)) {
+			const summary = readSummary(stored);
+			if (summary) indexed.set(summary.id, summary);
+		}
+		onIndexed?.([...indexed.values()].sort(newestFirst));
 		const listing: Listing = {
 			summaries: [],
 			problems: new Map(),
 			searchTexts: new Map(),
 		};
-		for (const id of ids) {
-			const summary = readSummary(stored.get(id));
+		for (const id of await recordStore.ids(RECORD)) {
+			const summary = indexed.get(id);
 			if (summary) {
 				listing.summaries.push(summary);
 				continue;

@@ -5,6 +5,7 @@ export type RecordStore = {
 	get(key: string): Promise<string | undefined>;
 	/** The keys with this prefix, less the prefix. */
 	ids(prefix: string): Promise<string[]>;
+	values(prefix: string): Promise<string[]>;
 	/** The values of the keys with this prefix, by the rest of the key. */
 	entries(prefix: string): Promise<Map<string, string>>;
 	/** In order. If one fails, those after it are not made. */

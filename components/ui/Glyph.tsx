@@ -1,0 +1,14 @@
+import { memo } from "react";
+import type { LucideIcon } from "./icons";
+
+/** An icon is a tree of SVG components, too slow to draw again with every row of a list. */
+export const Glyph = memo(function Glyph({
+	icon: Icon,
+	...look
+}: {
+	icon: LucideIcon;
+	size: number;
+	color: string;
+}) {
+	return <Icon {...look} />;
+});
