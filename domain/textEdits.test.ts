@@ -3,7 +3,7 @@ import { cornersOf } from "./geometry";
 import { KIND_RULES } from "./kinds";
 import { sampleText } from "./testing/drafts";
 import { joinLines } from "./text/joinLines";
-import { blockTextAt, editText, textResultOf, toggleJoin } from "./textEdits";
+import { editText, textResultOf, toggleJoin } from "./textEdits";
 
 const WRAPPED =
 	"The committee met on Monday to hear the infor-\nmation that had been gathered over the course of\nthe winter.";
@@ -122,28 +122,5 @@ test("a recognized result starts unjoined, with its boxes inside the image", () 
 	).toEqual({
 		...sampleText("Exit here"),
 		blocks: [{ text: "Exit here", box: [0, 10, 100, 20] }],
-	});
-});
-
-describe("tapping the image", () => {
-	const result = {
-		...sampleText(WRAPPED),
-		blocks: [
-			{ text: WRAPPED, box: [0, 0, 200, 200] },
-			{ text: "Stamp", box: [50, 50, 20, 20] },
-		],
-	};
-
-	test("gives the smallest block under the finger", () => {
-		expect(blockTextAt(result, { x: 60, y: 60 }, 10)).toBe("Stamp");
-	});
-
-	test("gives a block within reach, and nothing beyond", () => {
-		expect(blockTextAt(result, { x: 210, y: 60 }, 10)).toBe(WRAPPED);
-		expect(blockTextAt(result, { x: 211, y: 60 }, 10)).toBeUndefined();
-	});
-
-	test("gives joined text while Join lines is on", () => {
-		expect(blockTextAt(toggleJoin(result), { x: 5, y: 5 }, 10)).toBe(JOINED);
 	});
 });

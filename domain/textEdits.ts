@@ -1,5 +1,5 @@
 import type { TextLine } from "./findings";
-import { type Box, boxWithin, type Point, type Size } from "./geometry";
+import { boxWithin, type Size } from "./geometry";
 import type { TextResult } from "./scan";
 import { joinLines } from "./text/joinLines";
 import { layOutText } from "./text/layout";
@@ -83,28 +83,4 @@ export function editText(result: TextResult, fullText: string): TextResult {
 		joins:
 			result.joins && joinsAfterEdit(result.joins, result.fullText, fullText),
 	};
-}
-
-function distanceTo([left, top, width, height]: Box, { x, y }: Point): number {
-	return Math.hypot(
-		Math.max(left - x, 0, x - left - width),
-		Math.max(top - y, 0, y - top - height),
-	);
-}
-
-/** The text of the block nearest a tap and within `reach` of it; the smallest where blocks overlap. */
-export function blockTextAt(
-	{ blocks, joins }: TextResult,
-	tap: Point,
-	reach: number,
-): string | undefined {
-	const [nearest] = blocks
-		.map(({ text, box }) => ({
-			text,
-			area: box[2] * box[3],
-			distance: distanceTo(box, tap),
-		}))
-		.filter(({ distance }) => distance <= reach)
-		.sort((a, b) => a.distance - b.distance || a.area - b.area);
-	return nearest && (joins ? joinLines(nearest.text) : nearest.text);
 }
