@@ -4,7 +4,7 @@ import { KIND_VIEWS } from "@/components/scan/kindViews";
 import { Pill } from "@/components/ui/buttons";
 import { Camera, Images, ScanLine } from "@/components/ui/icons";
 import { layout } from "@/components/ui/layout";
-import { Sheet } from "@/components/ui/Panel";
+import { Sheet } from "@/components/ui/Sheet";
 import { t } from "@/config/i18n";
 import { Recognizer } from "@/services/recognition/recognizer";
 import { type RouteProps, useGallery } from "./routes";

@@ -29,6 +29,11 @@
 				height: 100%;
 				flex: 1;
 			}
+			#spoken {
+				position: fixed;
+				top: 0;
+				clip-path: inset(50%);
+			}
 			textarea {
 				field-sizing: content;
 			}
@@ -43,5 +48,6 @@
 	<body>
 		<noscript>Multi Mode Scanner needs JavaScript.</noscript>
 		<div id="root"></div>
+		<div id="spoken" aria-live="polite"></div>
 	</body>
 </html>

@@ -1,9 +1,13 @@
 import { AccessibilityInfo } from "react-native";
 import type { Shell } from "./shellTypes";
 
+const announce = (message: string) =>
+	AccessibilityInfo.announceForAccessibility(message);
+
 // The system's back button and gestures reach the navigator unaided, and an app is never asked before closing.
 export const shell: Shell = {
-	announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+	announce,
+	announceUnseen: announce,
 	catchBack: () => () => {},
 	warnBeforeClosing: () => () => {},
 	keepOffline: async () => {},

@@ -23,6 +23,9 @@ addEventListener("popstate", () => {
 export const shell: Shell = {
 	// In a browser, the alert role of the text on screen does this.
 	announce: () => {},
+	// A new node each time, so that the same words are said again.
+	announceUnseen: (message) =>
+		document.getElementById("spoken")?.replaceChildren(message),
 	catchBack(goBack) {
 		onBack = goBack;
 		syncSpareEntry();

@@ -1,7 +1,9 @@
 /** What surrounds the app: the operating system, or a browser tab. */
 export type Shell = {
-	/** Has a screen reader say this. */
+	/** Has a screen reader say this, which has just appeared as an alert or status. */
 	announce(message: string): void;
+	/** Has a screen reader say this, which is nowhere on the screen. */
+	announceUnseen(message: string): void;
 	/** Until released, going back calls `goBack` and does not leave the app. */
 	catchBack(goBack: () => void): () => void;
 	/** Until released, closing the app asks first. */

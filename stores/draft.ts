@@ -36,5 +36,5 @@ export function openDraft(recognized: NewDraft<ScanKind>): void {
 	draft = createStore<OpenScan>(() =>
 		draftOf(recognized, { id: randomUUID(), title, now }),
 	);
-	shell.announce(t("processing.done"));
+	shell.announceUnseen(t("processing.done"));
 }

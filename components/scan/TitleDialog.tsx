@@ -1,5 +1,6 @@
 import { useForm } from "@tanstack/react-form";
-import { View } from "react-native";
+import { useRef } from "react";
+import { type TextInput, View } from "react-native";
 import { t } from "@/config/i18n";
 import { readTitle } from "@/domain/typedInput";
 import { Pill } from "../ui/buttons";
@@ -28,6 +29,7 @@ export function TitleDialog({
 	fallback,
 	onDismiss,
 }: TitleDialogProps) {
+	const field = useRef<TextInput>(null);
 	const form = useForm({
 		defaultValues: { title },
 		onSubmitMeta: { submit: onSubmit },
@@ -36,13 +38,19 @@ export function TitleDialog({
 	});
 	const submit = () => form.handleSubmit({ submit: onSubmit });
 	return (
-		<Dialog title={heading} onDismiss={onDismiss}>
+		<Dialog
+			title={heading}
+			onDismiss={onDismiss}
+			// `autoFocus` comes too early: the dialog would not know where to give focus back.
+			onShow={() => field.current?.focus()}
+		>
 			<form.Field
 				name="title"
 				validators={{ onChange: ({ value }) => readTitle(value).refusal }}
 			>
 				{({ state, handleChange }) => (
 					<Field
+						ref={field}
 						label={t("result.titleField")}
 						caption={t("result.titleField")}
 						value={state.value}
@@ -50,7 +58,6 @@ export function TitleDialog({
 						onChangeText={handleChange}
 						onSubmitEditing={submit}
 						returnKeyType="done"
-						autoFocus
 						selectTextOnFocus
 					/>
 				)}

@@ -68,6 +68,8 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 	},
 	notice: {
+		// Wide enough to hide the line beneath it, and not to cut that line in two.
+		minWidth: 220,
 		maxWidth: "100%",
 		backgroundColor: palette.text,
 		borderRadius: RADIUS,

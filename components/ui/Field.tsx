@@ -1,3 +1,4 @@
+import type { Ref } from "react";
 import {
 	type StyleProp,
 	StyleSheet,
@@ -12,6 +13,7 @@ import { refusalMessage } from "@/i18n/messages";
 import { Alarm, Words } from "./Words";
 
 export type FieldProps = TextInputProps & {
+	ref?: Ref<TextInput>;
 	label: string;
 	caption?: string;
 	refusal?: Refusal;

@@ -7,9 +7,13 @@ import { palette, RADIUS, space } from "@/constants/theme";
 import { layout } from "./layout";
 import { Words } from "./Words";
 
-type PanelProps = { title: string; onDismiss(): void; children: ReactNode };
+export type PanelProps = {
+	title: string;
+	onDismiss(): void;
+	children: ReactNode;
+};
 
-function PanelBody({ title, onDismiss, children }: PanelProps) {
+export function PanelBody({ title, onDismiss, children }: PanelProps) {
 	const { top, bottom } = useSafeAreaInsets();
 	return (
 		<KeyboardAvoidingView
@@ -44,17 +48,8 @@ function PanelBody({ title, onDismiss, children }: PanelProps) {
 	);
 }
 
-/** A bottom panel that is a screen of its own. */
-export function Sheet(props: PanelProps) {
-	return (
-		<View role="dialog" aria-modal aria-label={props.title} style={layout.fill}>
-			<PanelBody {...props} />
-		</View>
-	);
-}
-
 /** A bottom panel over a screen, which holds focus. */
-export function Dialog(props: PanelProps) {
+export function Dialog({ onShow, ...props }: PanelProps & { onShow?(): void }) {
 	return (
 		<Modal
 			transparent
@@ -62,6 +57,7 @@ export function Dialog(props: PanelProps) {
 			navigationBarTranslucent
 			supportedOrientations={["portrait", "landscape"]}
 			aria-label={props.title}
+			onShow={onShow}
 			onRequestClose={props.onDismiss}
 		>
 			<PanelBody {...props} />
