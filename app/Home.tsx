@@ -10,11 +10,13 @@ import { Words } from "@/components/ui/Words";
 import { t } from "@/config/i18n";
 import { accents, palette, space } from "@/constants/theme";
 import { SCAN_KINDS } from "@/domain/scan";
+import { useSideways } from "@/hooks/useSideways";
 import { closeDraft } from "@/stores/draft";
 import type { RouteProps } from "./routes";
 
 export function Home({ navigation }: RouteProps<"Home">) {
 	const focused = useIsFocused();
+	const sideways = useSideways();
 	const tileHeight = Math.min(200, useWindowDimensions().height * 0.24);
 	useEffect(() => {
 		if (focused) closeDraft();
@@ -31,7 +33,6 @@ export function Home({ navigation }: RouteProps<"Home">) {
 				<RoundAction
 					icon={Cog}
 					label={t("action.settings")}
-					disabled={!focused}
 					style={{ backgroundColor: palette.surface }}
 					onPress={() => navigation.navigate("Settings")}
 				/>
@@ -43,16 +44,21 @@ export function Home({ navigation }: RouteProps<"Home">) {
 						<Tappable
 							key={kind}
 							label={t(`kind.${kind}`)}
-							disabled={!focused}
-							style={[layout.card, styles.tile, { minHeight: tileHeight }]}
+							style={[
+								layout.card,
+								styles.tile,
+								{ minHeight: tileHeight, flexBasis: sideways ? "20%" : "40%" },
+							]}
 							onPress={() => navigation.navigate("SourcePicker", { kind })}
 						>
 							<Icon size={36} strokeWidth={1.75} color={accents[kind]} />
 							<View>
 								<Words size="strong">{t(`kind.${kind}`)}</Words>
-								<Words size="small" tone="muted">
-									{t(`purpose.${kind}`)}
-								</Words>
+								{!sideways && (
+									<Words size="small" tone="muted">
+										{t(`purpose.${kind}`)}
+									</Words>
+								)}
 							</View>
 						</Tappable>
 					);
@@ -67,7 +73,6 @@ export function Home({ navigation }: RouteProps<"Home">) {
 			<Pill
 				icon={Bookmark}
 				label={t("action.saved")}
-				disabled={!focused}
 				onPress={() => navigation.navigate("SavedList")}
 			/>
 		</Frame>
@@ -83,5 +88,5 @@ const styles = StyleSheet.create({
 		alignContent: "center",
 		gap: space.m,
 	},
-	tile: { flexGrow: 1, flexBasis: "40%", justifyContent: "space-between" },
+	tile: { flexGrow: 1, justifyContent: "space-between" },
 });

@@ -11,6 +11,7 @@ import { accents } from "@/constants/theme";
 import { boxInPreview, liesLikePreview } from "@/domain/liveRead";
 import { useCamera } from "@/hooks/useCamera";
 import { useLiveRead } from "@/hooks/useLiveRead";
+import { useSideways } from "@/hooks/useSideways";
 import { openDraft } from "@/stores/draft";
 import { type RouteProps, useGallery } from "./routes";
 
@@ -18,6 +19,7 @@ export function LiveRead({ navigation }: RouteProps<"LiveRead">) {
 	const camera = useCamera();
 	const { reading, keep } = useLiveRead(camera);
 	const { width, height } = useSafeAreaFrame();
+	const sideways = useSideways();
 	const frozen = useRef(false);
 	const openGallery = useGallery("text");
 	const preview = { width, height };
@@ -48,12 +50,15 @@ export function LiveRead({ navigation }: RouteProps<"LiveRead">) {
 			onGallery={openGallery}
 			overlay={<BoxOverlay boxes={boxes} size={preview} color={accents.text} />}
 		>
-			<View style={layout.card}>
+			<View style={[layout.card, sideways && layout.row]}>
 				<ScrollView
 					role="region"
 					aria-label={t("camera.liveText")}
 					tabIndex={0}
-					style={{ height: Math.min(120, height * 0.16) }}
+					style={[
+						{ height: Math.min(120, height * 0.19) },
+						sideways && layout.fill,
+					]}
 				>
 					<Words tone={text ? "text" : "muted"}>
 						{text || t("camera.aim")}

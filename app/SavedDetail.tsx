@@ -86,6 +86,7 @@ function Editing({ store, onLeave, onReload }: Ways & { store: ScanStore }) {
 					<RoundAction
 						icon={Pencil}
 						label={t("action.rename")}
+						disabled={rereading.busy}
 						onPress={() => setNaming(true)}
 					/>
 				}

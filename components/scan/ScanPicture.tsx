@@ -14,12 +14,16 @@ import type { Box } from "@/domain/geometry";
 import { isStrip } from "@/domain/images";
 import type { Scan, ScanKind } from "@/domain/scan";
 import { copyText } from "@/hooks/scanActions";
+import { useSideways } from "@/hooks/useSideways";
 import { Words } from "../ui/Words";
 import { BoxOverlay } from "./BoxOverlay";
 import { KIND_VIEWS } from "./kindViews";
 import { Photo } from "./Photo";
 
+export const SIDE_PICTURE_WIDTH = 200;
 const FINGER_REACH = 16;
+/** Android draws the overlay as one bitmap, and crashes on a very long one. */
+const STRIP = { width: 240, height: 4000 };
 
 export function ScanPicture<Kind extends ScanKind>({
 	scan,
@@ -33,14 +37,20 @@ export function ScanPicture<Kind extends ScanKind>({
 	const picture = useRef<View>(null);
 	const { boxes, numbered, textAt } = KIND_VIEWS[scan.kind];
 	const image = { width: scan.imageWidth, height: scan.imageHeight };
-	const room = {
-		width: Math.min(window.width - left - right, COLUMN_WIDTH) - 2 * space.l,
-		height: Math.max(140, window.height * 0.28),
-	};
+	const room = useSideways()
+		? { width: SIDE_PICTURE_WIDTH, height: window.height * 0.5 }
+		: {
+				width:
+					Math.min(window.width - left - right, COLUMN_WIDTH) - 2 * space.l,
+				height: Math.max(140, window.height * 0.28),
+			};
 	// A long screenshot scrolls, where fitting it whole would leave a sliver.
 	const scrolls = isStrip(image) && image.height > image.width;
 	const scale = scrolls
-		? Math.min(room.width, 240) / image.width
+		? Math.min(
+				Math.min(room.width, STRIP.width) / image.width,
+				STRIP.height / image.height,
+			)
 		: Math.min(room.width / image.width, room.height / image.height);
 	const size = { width: image.width * scale, height: image.height * scale };
 	const marks = boxes(scan.result).map(

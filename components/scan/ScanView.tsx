@@ -1,8 +1,8 @@
 import { type ReactNode, useCallback, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { t } from "@/config/i18n";
-import { palette } from "@/constants/theme";
+import { palette, space } from "@/constants/theme";
 import { KIND_RULES } from "@/domain/kinds";
 import {
 	hasEdits,
@@ -14,6 +14,7 @@ import type { ScanKind } from "@/domain/scan";
 import { copyText, shareScan } from "@/hooks/scanActions";
 import { useOnce } from "@/hooks/useOnce";
 import type { Rereading } from "@/hooks/useRereading";
+import { useSideways } from "@/hooks/useSideways";
 import type { ScanStore } from "@/stores/draft";
 import { ask, notify } from "@/stores/feedback";
 import { useSettings } from "@/stores/settings";
@@ -26,7 +27,7 @@ import { Toggle } from "../ui/Toggle";
 import { Alarm, Words } from "../ui/Words";
 import { type EditorProps, editResult, ScanStoreContext } from "./editing";
 import { KIND_VIEWS } from "./kindViews";
-import { ScanPicture } from "./ScanPicture";
+import { ScanPicture, SIDE_PICTURE_WIDTH } from "./ScanPicture";
 
 type ScanViewProps = {
 	store: ScanStore;
@@ -90,6 +91,7 @@ export function ScanView({
 	const [includeImage, setIncludeImage] = useState(
 		useSettings.getState().shareIncludesImage,
 	);
+	const sideways = useSideways();
 	const { shareText } = settle(open).scan;
 
 	const send = useOnce((deliver: () => Promise<void>) => {
@@ -120,7 +122,8 @@ export function ScanView({
 					<BarAction
 						icon={Share2}
 						label={t("action.share")}
-						disabled={!shareText}
+						// iOS can't show Rescan's question over the share sheet.
+						disabled={!shareText || rereading.busy}
 						onPress={() =>
 							send(() => shareScan(shareText, includeImage ? imageUri : null))
 						}
@@ -136,36 +139,46 @@ export function ScanView({
 			}
 		>
 			{status}
-			{imageUri && (
-				<View>
-					<ScanPicture scan={scan} uri={imageUri} />
-					{rereading.busy && <Busy label={t("processing.busy")} />}
+			<View style={[styles.parts, sideways && styles.sideBySide]}>
+				{imageUri && (
+					<View style={sideways && styles.beside}>
+						<ScanPicture scan={scan} uri={imageUri} />
+						{rereading.busy && <Busy label={t("processing.busy")} />}
+					</View>
+				)}
+				{!imageUri && scan.imagePath && (
+					<View style={[layout.card, layout.centre, sideways && styles.beside]}>
+						<ImageOff size={24} color={palette.muted} />
+						<Words tone="muted">{t("result.imageMissing")}</Words>
+					</View>
+				)}
+				<View style={[styles.parts, sideways && layout.fill]}>
+					<Findings
+						store={store}
+						open={open}
+						rotate={imageUri ? rereading.rotate : undefined}
+					/>
+					{imageUri && (
+						<Toggle
+							label={t("result.includeImage")}
+							value={includeImage}
+							onChange={setIncludeImage}
+						/>
+					)}
+					<Chip
+						icon={Undo2}
+						label={t("result.revert")}
+						disabled={!hasEdits(open)}
+						onPress={revert}
+					/>
 				</View>
-			)}
-			{!imageUri && scan.imagePath && (
-				<View style={[layout.card, layout.centre]}>
-					<ImageOff size={24} color={palette.muted} />
-					<Words tone="muted">{t("result.imageMissing")}</Words>
-				</View>
-			)}
-			<Findings
-				store={store}
-				open={open}
-				rotate={imageUri ? rereading.rotate : undefined}
-			/>
-			{imageUri && (
-				<Toggle
-					label={t("result.includeImage")}
-					value={includeImage}
-					onChange={setIncludeImage}
-				/>
-			)}
-			<Chip
-				icon={Undo2}
-				label={t("result.revert")}
-				disabled={!hasEdits(open)}
-				onPress={revert}
-			/>
+			</View>
 		</Frame>
 	);
 }
+
+const styles = StyleSheet.create({
+	parts: { gap: space.m },
+	sideBySide: { flexDirection: "row", alignItems: "flex-start" },
+	beside: { width: SIDE_PICTURE_WIDTH },
+});
