@@ -1,9 +1,15 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import {
+	fireGestureHandler,
+	getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
 import Share from "react-native-share";
+import { SmallPhoto } from "@/components/scan/Photo";
 import { countScans, loadScan } from "@/services/saved/repository";
 import { files } from "@/test/fakes/fileSystem";
 import { valuesIn } from "@/test/fakes/mmkv";
 import {
+	action,
 	field,
 	isHome,
 	launch,
@@ -27,6 +33,13 @@ async function openSaved(kind = "text") {
 	return async () => (await loadScan(id)).shareText;
 }
 
+async function swipe(translationX) {
+	act(() =>
+		fireGestureHandler(getByGestureTestId("swipe"), [{ translationX }]),
+	);
+	await pass();
+}
+
 test("an empty history offers Start scanning", async () => {
 	await launch();
 	await tap("Saved");
@@ -48,8 +61,9 @@ test("swiping and confirming removes the scan and its image", async () => {
 	await savedScan();
 	await launch();
 	await tap("Saved");
-	fireEvent(screen.getByText("Sample"), "swipeableWillOpen");
-	await pass();
+	await swipe(-20);
+	expect(shows("Delete this scan?")).toBe(false);
+	await swipe(-80);
 	expect(storedImages()).toHaveLength(2);
 	await tap("Delete");
 	expect(shows("No saved scans yet")).toBe(true);
@@ -144,4 +158,52 @@ test("Clear all states the count, removes everything and keeps the settings", as
 	expect(
 		JSON.parse(valuesIn("preferences").get("settings")).shareIncludesImage,
 	).toBe(true);
+});
+
+test("Rename stores the new title and shows it in the list", async () => {
+	await openSaved();
+	await tap("Rename");
+	await type("Title", "  Ferry times ");
+	await tap("Save", "Back");
+	expect([shows("Ferry times"), shows("Sample")]).toEqual([true, false]);
+});
+
+test("Revert asks, and brings back the recognized text after saving", async () => {
+	const storedText = await openSaved();
+	await type("Scanned text", "Edited");
+	await tap("Back", "Sample", "Revert to original", "Cancel");
+	expect(field("Scanned text")).toHaveDisplayValue("Edited");
+	await tap("Revert to original", "Revert");
+	await pass(1000);
+	expect(await storedText()).toBe("The quick brown fox");
+});
+
+test("Rotate asks before losing edits, and leaves one image", async () => {
+	const storedText = await openSaved();
+	await type("Scanned text", "Edited");
+	recognizeAs({ text: textReading("Turned") });
+	await tap("Rotate", "Cancel");
+	expect(field("Scanned text")).toHaveDisplayValue("Edited");
+	await tap("Rotate", "Rotate");
+	expect(await storedText()).toBe("Turned");
+	expect(storedImages()).toHaveLength(2);
+});
+
+test("a thumbnail is drawn anew when two turns bring back its file name", async () => {
+	const thumbnail = () => screen.UNSAFE_getByType(SmallPhoto);
+	await savedScan();
+	await launch();
+	await tap("Saved");
+	const before = thumbnail();
+	const { uri } = before.props;
+	await tap("Sample", "Rotate", "Rotate", "Back");
+	expect([thumbnail().props.uri, thumbnail() === before]).toEqual([uri, false]);
+});
+
+test("nothing can cover Rescan's question while it reads", async () => {
+	await openSaved();
+	recognizeAs({}, 1000);
+	await tap("Rescan");
+	expect(action("Rename")).toBeDisabled();
+	expect(action("Share")).toBeDisabled();
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { openURL } from "expo-linking";
 import Share from "react-native-share";
 import { countScans } from "@/services/saved/repository";
 import { DISK_FULL, failSteps, heal } from "@/test/fakes/faults";
@@ -113,6 +114,31 @@ test("an unreadable file offers another pick", async () => {
 	await tap("Choose another photo");
 	expect(field("Scanned text")).toBeOnTheScreen();
 });
+
+test("a full disk during the pick is not blamed on the image", async () => {
+	launchImageLibraryAsync.mockRejectedValueOnce(DISK_FULL);
+	await scanFromGallery("Text");
+	expect([shows(/storage is full/), shows("This image can't be read")]).toEqual(
+		[true, false],
+	);
+});
+
+test.each([
+	["Open", "https://example.com/a?b=c", "https://example.com/a?b=c"],
+	["Dial", "tel:+441632960123", "tel:+441632960123"],
+])(
+	"%s shows the whole value and acts only when confirmed",
+	async (verb, value, address) => {
+		await scanFromGallery("Codes");
+		await type("Code 1 value", value);
+		await tap(verb);
+		expect(shows(value)).toBe(true);
+		await tap("Cancel");
+		expect(openURL).not.toHaveBeenCalled();
+		await tap(verb, verb);
+		expect(openURL.mock.calls).toEqual([[address]]);
+	},
+);
 
 test("leaving Processing cancels the scan and frees its files", async () => {
 	recognizeAs({}, 2000);

@@ -59,3 +59,25 @@ test("pounds, euros and accents are read", async ({ app }) => {
 	await app.scan("Text", printed(lines));
 	await expect(app.field("Scanned text")).toHaveValue(lines.join("\n"));
 });
+
+test("the photo is drawn in its own shape, under its boxes", async ({
+	app,
+	page,
+}) => {
+	await app.scan("Text", printed());
+	const photo = app.role("img", "Scanned image");
+	const { width, height } = await photo.boundingBox();
+	await expect
+		.poll(() =>
+			photo
+				.locator("canvas")
+				.evaluate((canvas) => canvas.width / canvas.height),
+		)
+		.toBeCloseTo(width / height, 1);
+	const ink = await app.boxes().first().boundingBox();
+	const { channels } = await sharp(
+		await page.screenshot({ clip: ink }),
+	).stats();
+	expect(channels[0].mean).toBeGreaterThan(128);
+	expect(channels[0].min).toBeLessThan(80);
+});
