@@ -1,4 +1,10 @@
-import { blankWall, PAGE_LINES, PAGE_TEXT, printed } from "./support/images";
+import {
+	blankWall,
+	newsprint,
+	PAGE_LINES,
+	PAGE_TEXT,
+	printed,
+} from "./support/images";
 import { expect, test } from "./support/test";
 
 test("check 2: an edited word is saved and survives a reload", async ({
@@ -72,4 +78,17 @@ test("discarding an edited draft asks first", async ({ app }) => {
 	await app.press("Discard");
 	await app.answer("Discard");
 	await expect(app.button("Settings")).toBeVisible();
+});
+
+test("justified columns with a narrow gutter are read one after the other", async ({
+	app,
+	context,
+}) => {
+	const columns = [
+		"The ferry leaves the north pier on the hour and calls at each of the three islands before it turns for home. In winter the last boat goes at four, and nobody should count on a later one, for the crew will not cross the sound in the dark when the wind is from the west and the tide is running out against it.",
+		"Tickets are sold on board and at the harbour office, where the keeper also takes in parcels for the islands. Dogs travel free if they stay on the open deck, and bicycles go in the rack at the stern, which holds about a dozen and is often full on a fine morning in the school holidays.",
+	];
+	await app.scan("Text", newsprint(context, columns));
+	const text = await app.field("Scanned text").inputValue();
+	expect(text.split(/\s+/).join(" ")).toBe(columns.join(" "));
 });

@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from "sharp";
 
-const FONT =
+export const FONT =
 	"node_modules/@expo-google-fonts/arimo/400Regular/Arimo_400Regular.ttf";
 
 type Sheet = {

@@ -8,6 +8,9 @@ const LOWER_CASE_START = /^["'“‘«([]?\p{Ll}/u;
 const SEVERAL_WORDS = /\p{L}\S* +\S*\p{L}\S* +\S*\p{L}|\p{Ll}{15}/u;
 const AMOUNT_END =
 	/(?:\d[.,]\d\d|[$£€¥₹] ?\d[\d,]*|\d ?[$£€])(?: ?[A-Z*$£€]{1,3})?$/;
+/** The line of a town and its code: British, American, Canadian, Australian or continental. */
+const POSTCODE =
+	/\b(?:[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}|[A-Z]{2} \d{5}(?:-\d{4})?|[A-Z]\d[A-Z] ?\d[A-Z]\d|(?:NSW|VIC|QLD|[SW]A|TAS|ACT|NT) \d{4})$|^\d{5} \p{Lu}\p{Ll}/u;
 // Patterns see only one end of a line, so that a huge line costs no more than a short one.
 const HEAD = 60;
 const TAIL = 16;
@@ -26,6 +29,10 @@ export function startsInLowerCase(text: string): boolean {
 
 export function endsWithAmount(text: string): boolean {
 	return AMOUNT_END.test(text.slice(-TAIL));
+}
+
+export function hasPostcode(text: string): boolean {
+	return text.length <= HEAD && POSTCODE.test(text);
 }
 
 /** More than a label or a figure: a run of words, as in a line of prose. */

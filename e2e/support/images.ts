@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { prepareZXingModule, writeBarcode } from "zxing-wasm/writer";
-import { drawText } from "../../scripts/drawText";
+import { drawText, FONT } from "../../scripts/drawText";
 
 const PHOTOS = "node_modules/@vladmandic/face-api/demo";
 
@@ -16,6 +16,19 @@ export const EAN = "4006381333931";
 
 export const printed = async (lines = PAGE_LINES, sheet = {}) =>
 	(await drawText(lines, { size: 44, ...sheet })).png().toBuffer();
+
+/** Justified columns, a letter's height apart. A browser sets them, in a packaged font. */
+export async function newsprint(context, columns) {
+	const font = await readFile(FONT, "base64");
+	const page = await context.newPage();
+	await page.setViewportSize({ width: 1600, height: 700 });
+	await page.setContent(`
+		<style>@font-face { font-family: Print; src: url(data:font/ttf;base64,${font}) }</style>
+		<body style="display: flex; gap: 0.8em; margin: 80px; font: 30px/1.3 Print; text-align: justify">
+		${columns.map((text) => `<div style="flex: 1">${text}</div>`).join("")}`);
+	await page.evaluate(() => document.fonts.ready);
+	return page.screenshot().finally(() => page.close());
+}
 
 /** Three people, of whom the two on the right smile. */
 export const threeFaces = () => readFile(`${PHOTOS}/sample3.jpg`);

@@ -1,15 +1,23 @@
 import {
 	endsSentence,
 	endsWithAmount,
+	hasPostcode,
 	isTitled,
 	runsOn,
 	startsListItem,
 } from "../cues";
 import { count, median, quantile } from "../statistics";
 import type { Cell } from "./cells";
-import { areLevel, type Flanks, nearestColumn, type Phrase } from "./flanks";
+import {
+	areLevel,
+	type Flanks,
+	nearestColumn,
+	type Phrase,
+	sideOf,
+} from "./flanks";
 
 const WORD = /\p{L}{3}/u;
+const LONGEST_ADDRESS = 10;
 
 type Side = {
 	phrases: Phrase[];
@@ -132,8 +140,25 @@ function hasWords(cells: Cell[]): boolean {
 	return cells.some(({ text }) => WORD.test(text));
 }
 
+/** An address reads downwards, whatever stands to its right. One on the right may be a form's answer. */
+export function startsWithAddress(flanks: Flanks[]): boolean {
+	if (flanks.length > LONGEST_ADDRESS) return false;
+	const lines = sideOf(flanks, "left").map(({ text }) => text);
+	return (
+		lines.length >= 3 &&
+		count(lines, hasPostcode) === 1 &&
+		lines.findIndex(hasPostcode) >= 2 &&
+		sideOf(flanks, "right").length >= 2 &&
+		flanks.every(
+			({ row, place }) =>
+				place <= 1 && !endsWithAmount(row.cells[row.cells.length - 1].text),
+		)
+	);
+}
+
 /** Whether the two sides are read one after the other, or across like the cells of a table. */
 export function areColumns(flanks: Flanks[]): boolean {
+	if (startsWithAddress(flanks)) return true;
 	const lefts = nearestColumn(flanks, "left");
 	const rights = nearestColumn(flanks, "right");
 	if (lefts.length < 2 || rights.length < 2) return false;

@@ -1,6 +1,6 @@
 import { endsSentence, startsInLowerCase } from "../cues";
 import { count, median } from "../statistics";
-import { areColumns } from "./columns";
+import { areColumns, startsWithAddress } from "./columns";
 import { areLevel, type Flanks, type Phrase, sideOf } from "./flanks";
 
 /** Rows with no blank strip across the page between them. */
@@ -84,7 +84,8 @@ function splitSections(bands: Band[], lineHeight: number): Band[][] {
 	if (areTableRows(bands)) return bands.map((band) => [band]);
 	const sections: Band[][] = [[]];
 	for (const band of bands) {
-		if (isTable(band)) sections.push([]);
+		if (startsWithAddress(band)) sections.push([band], []);
+		else if (isTable(band)) sections.push([]);
 		else if (opensSection(band, lineHeight)) sections.push([band]);
 		else sections[sections.length - 1].push(band);
 	}

@@ -159,6 +159,44 @@ export const TABLE_PAGES: Drawings = {
 				0,
 			),
 		),
+	"two addresses above an invoice's rows": () =>
+		page(
+			stackAt(
+				["Bill to", "Brook and Sons", "12 Ferry Lane", "Millbridge MB6 2QT"],
+				0,
+				0,
+			),
+			stackAt(
+				["Ship to", "The North Depot", "220 Mill Street", "Salem, OR 97301"],
+				400,
+				0,
+			),
+			rows(PRICES, [0, 560], 150),
+		),
+	"an address beside an invoice's details": () =>
+		page(
+			stackAt(["Brook and Sons", "Muhlenweg 12", "10115 Berlin"], 0, 0),
+			rows(
+				[
+					["Invoice", "417"],
+					["Date", "4 May 2026"],
+					["Terms", "30 days"],
+				],
+				[400, 520],
+				0,
+			),
+		),
+	"a form that asks for an address": () =>
+		rows(
+			[
+				["Name", "Ada Mary Brook"],
+				["Street", "12 Ferry Lane"],
+				["Town", "Millbridge MB6 2QT"],
+				["Country", "England"],
+			],
+			[0, 300],
+			0,
+		),
 	"two bulleted lists": () =>
 		page(
 			stackAt(["• Flour", "• Salt", "• Yeast", "• Water"], 0, 0),

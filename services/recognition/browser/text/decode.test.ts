@@ -29,6 +29,32 @@ describe("decoding", () => {
 		expect(decode(..."INV0ICE 2O79 X0A1")).toBe("INVOICE 2079 X0A1");
 	});
 
+	test("a code keeps its letters, its case and its digits", () => {
+		expect(decode({ E: 0.95, "": 0.05 }, ..."306")).toBe("E306");
+		expect(decode({ k: 0.7, K: 0.3 }, ..."T9")).toBe("kT9");
+		expect(decode(..."40C", { "1": 0.6, l: 0.2, I: 0.2 })).toBe("40C1");
+	});
+
+	test("a doubtful space is left out of a web address, except where it may end", () => {
+		const space = { " ": 0.9, "": 0.1 };
+		expect(decode(..."w", "", "w", "", ..."w.a.", space, ..."io")).toBe(
+			"www.a.io",
+		);
+		expect(decode(..."w", "", "w", "", ..."w.a.io/", space, ..."total")).toBe(
+			"www.a.io/ total",
+		);
+	});
+
+	test("a doubtful stop before a small letter is a comma", () => {
+		const stop = { ".": 0.55, ",": 0.45 };
+		expect(decode(..."total", stop, ..." invoice")).toBe("total, invoice");
+		expect(decode(..."total", stop, ..." Invoice")).toBe("total. Invoice");
+	});
+
+	test("a bullet stands apart from its item", () => {
+		expect(decode(..."·total")).toBe("• total");
+	});
+
 	test("punctuation is not dropped to make a word", () => {
 		expect(decode("I", { "'": 0.7, "": 0.3 }, "l", "", "l")).toBe("I'll");
 	});

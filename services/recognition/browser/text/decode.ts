@@ -16,9 +16,17 @@ const TWINS: Record<string, string> = {
 const TWIN_SHARE = 0.04;
 /** Keeps spelling from dropping a hyphen or an apostrophe to make one word of two. */
 const SEPARATOR_BOOST = 10;
-/** An f can pass for £, but an amount does not start with a letter. */
-const SIGN_THEN_LETTER = /[£€]\p{L}/u;
-const SIGN_THEN_LETTER_COST = 4;
+/** Endings that print seldom has, with their costs. */
+const UNLIKELY_ENDINGS: [RegExp, number][] = [
+	// An f can pass for £, but an amount does not start with a letter.
+	[/[£€]\p{L}$/u, 4],
+	// A blurred comma loses its tail.
+	[/\p{L}{3}\. \p{Ll}$/u, 2],
+	// Marks stand apart in a typewriter's font, but a web address has no spaces.
+	[/(?:https?:\S*|www\.\S*)(?<=[:.?=&]|\/\/) [\p{Ll}\d/]$/u, 6],
+];
+/** How much of the text those patterns see. */
+const ENDING = 48;
 const IN_RUN = /[\p{L}\p{N}]/u;
 
 /** A text so far, with the chance of all paths to it that end in a blank, and in its last character. */
@@ -43,7 +51,8 @@ export function decodeText(steps: Chances[], spelling: Spelling): string {
 		.reduce((best, prefix) => (final(prefix) > final(best) ? prefix : best))
 		.text.trim()
 		.replace(ELIDED_ARTICLE, "l")
-		.replace(/^·/, "•");
+		.replace(/^[·•] ?/, "• ")
+		.trimEnd();
 }
 
 /** The mean chance of the characters on the likeliest path. */
@@ -55,10 +64,22 @@ export function confidenceOf(steps: Chances[]): number {
 const worth = ({ blank, held, cost, runCost }: Prefix) =>
 	(blank + held) * Math.exp(-cost - runCost);
 
+/** No ending falls inside a run of letters, which spares most characters the patterns. */
+function endingCost(text: string, runBefore: string): number {
+	if (runBefore) return 0;
+	const ending = text.slice(-ENDING);
+	return UNLIKELY_ENDINGS.find(([pattern]) => pattern.test(ending))?.[1] ?? 0;
+}
+
+const isSeparator = (text: string) => text.trim() !== "" && !IN_RUN.test(text);
+
 function widen(chances: Chances): Chances {
 	const widened: Chances = new Map();
+	let separators = 0;
+	for (const [text, chance] of chances)
+		if (isSeparator(text)) separators += chance;
 	for (const [text, chance] of chances) {
-		const separates = text.trim() !== "" && chance > 0.5 && !IN_RUN.test(text);
+		const separates = separators > 0.5 && isSeparator(text);
 		addChance(widened, text, separates ? chance * SEPARATOR_BOOST : chance);
 		if (chance > 0.5)
 			for (const twin of TWINS[text] ?? "")
@@ -76,23 +97,24 @@ function advance(
 		beam.map((prefix) => [prefix.text, { ...prefix, blank: 0, held: 0 }]),
 	);
 	const extend = ({ text, run, cost }: Prefix, character: string): Prefix => {
-		const grown = next.get(text + character) ?? {
-			text: text + character,
+		const longer = text + character;
+		const grown = next.get(longer) ?? {
+			text: longer,
 			...(IN_RUN.test(character)
 				? {
 						run: run + character,
-						cost:
-							cost +
-							(SIGN_THEN_LETTER.test(text.slice(-1) + character)
-								? SIGN_THEN_LETTER_COST
-								: 0),
+						cost: cost + endingCost(longer, run),
 						runCost: spelling.start(run + character),
 					}
-				: { run: "", cost: cost + spelling.whole(run), runCost: 0 }),
+				: {
+						run: "",
+						cost: cost + endingCost(longer, run) + spelling.whole(run),
+						runCost: 0,
+					}),
 			blank: 0,
 			held: 0,
 		};
-		next.set(grown.text, grown);
+		next.set(longer, grown);
 		return grown;
 	};
 	for (const prefix of beam) {

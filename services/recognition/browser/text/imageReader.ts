@@ -1,7 +1,9 @@
 import { clamp } from "@/domain/geometry";
 import { type Band, type MapPlan, placeInImage } from "./bands";
+import { findBridges } from "./bridges";
 import { chancesOf, likeliest } from "./chances";
 import { confidenceOf, decodeText } from "./decode";
+import { inkGaps } from "./inkGaps";
 import { HEAD_CLASSES, withLatinSigns } from "./latinSigns";
 import { detectText } from "./network/detector";
 import {
@@ -12,6 +14,7 @@ import {
 } from "./network/reader";
 import type { Grid, Network } from "./network/runtime";
 import { type Pixels, sampleStrip, standardize } from "./pixels";
+import { erase, findStrips } from "./regions";
 import type { Spelling } from "./spelling";
 import type { Strip } from "./strip";
 
@@ -63,6 +66,29 @@ export function detectBand(
 	return chances.slice(
 		(band.keepFrom - band.top) * width,
 		(band.keepTo - band.top) * width,
+	);
+}
+
+/** The lines that the detector's map shows, placed in the image. */
+export function findLines(
+	image: Pixels,
+	plan: MapPlan,
+	chances: Uint8Array,
+): Strip[] {
+	const map = { ...plan, chances };
+	const strips = findStrips(map);
+	const bridges = findBridges(strips, (line) =>
+		inkGaps(image, placeInImage(plan, line)),
+	);
+	for (const bridge of bridges) erase(map, bridge);
+	return (
+		(bridges.length > 0 ? findStrips(map) : strips)
+			.map((strip) => placeInImage(plan, strip))
+			// The frame passes the image's edges, where smeared pixels can look like text.
+			.filter(
+				({ centre: { x, y } }) =>
+					x > 0 && y > 0 && x < image.width && y < image.height,
+			)
 	);
 }
 

@@ -1,5 +1,5 @@
-import type { Point, Size } from "@/domain/geometry";
-import { bow, commonAngle, pointIn, type Strip } from "./strip";
+import { clamp, type Point, type Size } from "@/domain/geometry";
+import { bow, commonAngle, offsetIn, pointIn, type Strip } from "./strip";
 
 /** The detector's chances, 0 to 255, with `scale` image pixels to a cell. */
 export type TextMap = Size & { chances: Uint8Array; scale: number };
@@ -44,14 +44,25 @@ export function findStrips(map: TextMap): Strip[] {
 	);
 }
 
+/** Clears the map under a strip, in place. */
+export function erase(
+	{ chances, width, height, scale }: TextMap,
+	strip: Strip,
+): void {
+	const step = scale / 2;
+	for (let along = -strip.length / 2; along <= strip.length / 2; along += step)
+		for (let down = -strip.height / 2; down <= strip.height / 2; down += step) {
+			const { x, y } = pointIn(strip, along, down);
+			const column = clamp(Math.floor(x / scale), 0, width - 1);
+			chances[clamp(Math.floor(y / scale), 0, height - 1) * width + column] = 0;
+		}
+}
+
 /** A piece that broke off a line's edge, and would be read as nonsense. */
 function isSplinterOf(line: Strip, piece: Strip): boolean {
 	if (piece.length * 2 > line.length || piece.height > line.height)
 		return false;
-	const x = piece.centre.x - line.centre.x;
-	const y = piece.centre.y - line.centre.y;
-	const along = x * Math.cos(line.angle) + y * Math.sin(line.angle);
-	const down = y * Math.cos(line.angle) - x * Math.sin(line.angle);
+	const { along, down } = offsetIn(line, piece.centre);
 	return (
 		Math.abs(along) < (line.length - piece.length) / 2 + line.height / 4 &&
 		Math.abs(down) < line.height / 2

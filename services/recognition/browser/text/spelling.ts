@@ -7,12 +7,17 @@ const UNKNOWN_COST = 1.5;
 const UNKNOWN_LETTER_COST = 0.1;
 const MIXED_COST = 3;
 const UNIT_COST = 1.5;
+const CODE_COST = 2.5;
 const ODD_CASE_COST = 2;
 
 const WORD = /^\p{L}+$/u;
 const NUMBER = /^\d*$/;
-/** As in 5l, 12pm and 3rd. A trailing O is a zero. */
-const NUMBER_WITH_UNIT = /^\d+[a-np-z][a-z]{0,2}$/i;
+/** As in 5l, 12pm, 3rd and 500ML. A trailing O is a zero, and 00Cl is 00C1. */
+const NUMBER_WITH_UNIT =
+	/^\d+(?:[a-np-z][a-z]{0,2}|[A-HJ-NP-Z]{1,3}|[km][A-Z])$/;
+/** Letters and digits that look like a misread word or number. Other mixes, such as E306, are codes. */
+const MISREAD_MIX =
+	/[OoIl]\d|\d[OoIl]|\p{L}[01]\p{L}|\p{L}{3}[01]|[01]\p{L}{3}|\p{Ll}[01]|\p{L}{4}/u;
 const ODD_CASE = /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/u;
 
 /** How unlikely a run of letters and digits is to have been printed: as it is, or as a word's start. */
@@ -41,6 +46,7 @@ export function spellingOf(lists: WordLists): Spelling {
 function costOf(run: string, rarities: Map<string, number>): number {
 	if (NUMBER.test(run)) return 0;
 	if (NUMBER_WITH_UNIT.test(run)) return UNIT_COST;
+	if (!WORD.test(run) && !MISREAD_MIX.test(run)) return CODE_COST;
 	const rarity = rarities.get(run.toLowerCase());
 	const caseCost = ODD_CASE.test(run) ? ODD_CASE_COST : 0;
 	if (rarity !== undefined) return caseCost + rarity * RARITY_COST;

@@ -24,6 +24,19 @@ export function pointIn(strip: Strip, along: number, down: number): Point {
 	};
 }
 
+/** Where a point lies from the strip's centre, leaving its sag aside. */
+export function offsetIn(
+	{ centre, angle }: Strip,
+	point: Point,
+): { along: number; down: number } {
+	const x = point.x - centre.x;
+	const y = point.y - centre.y;
+	return {
+		along: x * Math.cos(angle) + y * Math.sin(angle),
+		down: y * Math.cos(angle) - x * Math.sin(angle),
+	};
+}
+
 /** A parabola over -0.5..0.5 that rises by 1 at the ends and averages 0. */
 export function bow(share: number): number {
 	return 4 * share * share - 1 / 3;

@@ -3,11 +3,10 @@ import type { Size } from "@/domain/geometry";
 import { RECOGNIZER_SIDE } from "@/domain/images";
 import type { Band, MapPlan } from "./bands";
 import { TEXT_FILES } from "./files";
-import { detectBand, type Models, readStrip } from "./imageReader";
+import { detectBand, findLines, type Models, readStrip } from "./imageReader";
 import { decodeModel } from "./network/model";
 import { Network } from "./network/runtime";
 import type { Pixels } from "./pixels";
-import { findStrips } from "./regions";
 import { spellingOf } from "./spelling";
 import type { Strip } from "./strip";
 
@@ -74,7 +73,8 @@ const api = {
 	},
 	detect: async (plan: MapPlan, band: Band) =>
 		detectBand(await models, image, plan, band),
-	findStrips,
+	findLines: (plan: MapPlan, chances: Uint8Array) =>
+		findLines(image, plan, chances),
 	read: async (strip: Strip) => readStrip(await models, image, strip),
 };
 

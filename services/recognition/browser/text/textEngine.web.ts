@@ -3,7 +3,7 @@ import type { Size } from "@/domain/geometry";
 import { blobAt } from "@/services/images/temporaryImages.web";
 import type { EngineOptions, Engines } from "@/services/recognition/engine";
 import { workerClient } from "@/services/workerClient.web";
-import { placeInImage, planMap } from "./bands";
+import { planMap } from "./bands";
 import { readPage } from "./readPage";
 import { commonAngle } from "./strip";
 import type { TextWorker } from "./text.worker.web";
@@ -41,16 +41,7 @@ async function detect(
 	const chances = new Uint8Array(plan.width * plan.height);
 	for (const [at, { keepFrom }] of plan.bands.entries())
 		chances.set(parts[at], keepFrom * plan.width);
-	const strips = await pool[0].call((api) =>
-		api.findStrips({ ...plan, chances }),
-	);
-	// The frame passes the image's edges, where smeared pixels can look like text.
-	return strips
-		.map((strip) => placeInImage(plan, strip))
-		.filter(
-			({ centre: { x, y } }) =>
-				x > 0 && y > 0 && x < image.width && y < image.height,
-		);
+	return pool[0].call((api) => api.findLines(plan, chances));
 }
 
 const characterCount = (lines: TextLine[]) =>
