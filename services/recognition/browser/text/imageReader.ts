@@ -69,6 +69,11 @@ export function detectBand(
 	);
 }
 
+/** Past the image's edges the pixels are smeared, and can look like text. */
+function liesIn(image: Pixels, { centre: { x, y } }: Strip): boolean {
+	return x > 0 && y > 0 && x < image.width && y < image.height;
+}
+
 /** The lines that the detector's map shows, placed in the image. */
 export function findLines(
 	image: Pixels,
@@ -81,15 +86,9 @@ export function findLines(
 		inkGaps(image, placeInImage(plan, line)),
 	);
 	for (const bridge of bridges) erase(map, bridge);
-	return (
-		(bridges.length > 0 ? findStrips(map) : strips)
-			.map((strip) => placeInImage(plan, strip))
-			// The frame passes the image's edges, where smeared pixels can look like text.
-			.filter(
-				({ centre: { x, y } }) =>
-					x > 0 && y > 0 && x < image.width && y < image.height,
-			)
-	);
+	return (bridges.length > 0 ? findStrips(map) : strips)
+		.map((strip) => placeInImage(plan, strip))
+		.filter((strip) => liesIn(image, strip));
 }
 
 export function lineInput(image: Pixels, strip: Strip, steps: number): Grid {
@@ -105,6 +104,8 @@ export function readStrip(
 	image: Pixels,
 	strip: Strip,
 ): Reading {
+	if (!liesIn(image, strip))
+		return { strip, text: "", accented: "", confidence: 0 };
 	const steps = Math.round(
 		(LINE_HEIGHT * strip.length) / strip.height / STEP_WIDTH,
 	);

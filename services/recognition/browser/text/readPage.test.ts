@@ -12,12 +12,13 @@ const stripAt = (y: number, length: number, angle = 0): Strip => ({
 });
 
 /** Reads a line only when it faces the way that it was printed. */
-function scan(page: Printed[]) {
+function scan(page: Printed[], detected = page) {
 	const read: ReadStrips = async (strips) =>
 		strips.map((strip) => {
 			const line = page.find(
 				(printed) => printed.strip.centre.y === strip.centre.y,
-			) as Printed;
+			);
+			if (!line) return { strip, text: "", accented: "", confidence: 0 };
 			return Math.cos(strip.angle - line.angle) > 0.9
 				? {
 						strip,
@@ -28,7 +29,7 @@ function scan(page: Printed[]) {
 				: { strip, text: "n", accented: "n", confidence: 0.5 };
 		});
 	return readPage(
-		page.map(({ strip }) => strip),
+		detected.map(({ strip }) => strip),
 		read,
 	);
 }
@@ -71,6 +72,20 @@ test("an axis label is turned and a lone 1 is not", async () => {
 		"Opening hours",
 		"Sales",
 	]);
+});
+
+test("digits that the detector missed are found down their column, and nothing else is", async () => {
+	const column = ["Qty", "2", "1", "1", "3", "1", "x"].map((text, row) => ({
+		text,
+		angle: 0,
+		strip: stripAt(100 + 40 * row, 30),
+	}));
+	const lines = await scan(column, [column[0], column[1], column[4]]);
+	expect(
+		lines
+			.sort((a, b) => a.corners[0].y - b.corners[0].y)
+			.map(({ text }) => text),
+	).toEqual(["Qty", "2", "1", "1", "3", "1"]);
 });
 
 test("a lone 1 does not turn the page", async () => {

@@ -1,5 +1,6 @@
 import type { TextLine } from "@/domain/findings";
 import type { Reading } from "./imageReader";
+import { isLoneDigit, placesBeside } from "./loneDigits";
 import {
 	commonAngle,
 	facing,
@@ -62,6 +63,10 @@ export async function readPage(
 	const readings = (await lookAgain([...sample, ...rest], read)).filter(
 		({ text, confidence }) => text && confidence >= MIN_CONFIDENCE,
 	);
+	for (let digits = readings.filter(isLoneDigit); digits.length > 0; ) {
+		digits = (await read(placesBeside(digits, readings))).filter(isLoneDigit);
+		readings.push(...digits);
+	}
 	const wording = usesAccents(readings) ? "accented" : "text";
 	return readings.map((reading) => ({
 		text: reading[wording],
