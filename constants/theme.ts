@@ -7,7 +7,6 @@ export const palette = {
 	hairline: "#1e293b",
 	outline: "#64748b",
 	primary: "#155dfc",
-	primaryPressed: "#1447e6",
 	destructive: "#c10007",
 	error: "#ffa2a2",
 	text: "#ffffff",

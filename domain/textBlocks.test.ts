@@ -64,12 +64,25 @@ describe("after an edit, a tap gives", () => {
 			["ST0P", "Pay at the klosk", "Open till ten"],
 		],
 		[
-			"a split block whole",
-			"ST0P\n\nPay at\n\nthe klosk\n\nOpen till ten",
-			["ST0P", "Pay at the klosk", "Open till ten"],
+			"a correction whose neighbours were deleted",
+			"Pay at the kiosk",
+			["ST0P", "Pay at the kiosk", "Open till ten"],
+		],
+		[
+			"a correction beside a new note",
+			"Pay at the kiosk\n\nMy note\n\nOpen till ten",
+			["ST0P", "Pay at the kiosk", "Open till ten"],
 		],
 	])("%s", (_, edited, expected) => {
 		expect(tapEach(editText(page, edited))).toEqual(expected);
+	});
+
+	test("never a similar block in place of a deleted one", () => {
+		const prices = pageOf(["Large tea 2.40", "Large tea 2.90"]);
+		expect(tapEach(editText(prices, "Large tea 2.90"))).toEqual([
+			"Large tea 2.40",
+			"Large tea 2.90",
+		]);
 	});
 
 	test("no piece of an unrelated text", () => {
@@ -81,29 +94,30 @@ describe("after an edit, a tap gives", () => {
 	});
 });
 
-test("a corrected word shows in its own block and no other", () => {
-	const block = fc.array(fc.constantFrom("the", "ferry", "at", "ten", "£5"), {
-		minLength: 1,
-		maxLength: 8,
-	});
-	const blocks = fc.uniqueArray(block, {
-		minLength: 1,
-		maxLength: 6,
-		selector: String,
-	});
+test("a corrected letter shows in its own block and no other, even among twins", () => {
+	const block = fc.constantFrom(
+		"Tickets",
+		"Ferry at ten",
+		"Ferry at two",
+		"Dogs go free on deck",
+		"£5.40",
+	);
 	fc.assert(
-		fc.property(blocks, fc.nat(), fc.nat(), (blocks, which, where) => {
-			const page = pageOf(blocks.map((words) => words.join(" ")));
-			const corrected = blocks.map((words, at) =>
-				(at === which % blocks.length
-					? words.with(where % words.length, "right")
-					: words
-				).join(" "),
-			);
-			expect(tapEach(editText(page, corrected.join("\n\n")))).toEqual(
-				corrected,
-			);
-		}),
+		fc.property(
+			fc.array(block, { minLength: 1 }),
+			fc.nat(),
+			fc.nat(),
+			(blocks, which, where) => {
+				const corrected = blocks.map((text, at) =>
+					at === which % blocks.length
+						? [...text].toSpliced(where % text.length, 0, "x").join("")
+						: text,
+				);
+				expect(
+					tapEach(editText(pageOf(blocks), corrected.join("\n\n"))),
+				).toEqual(corrected);
+			},
+		),
 		{ seed: 7, numRuns: 1000 },
 	);
 });

@@ -1,10 +1,9 @@
-import { diffArrays } from "diff";
 import type { Box, Point } from "./geometry";
 import type { TextResult } from "./scan";
 import { joinLines } from "./text/joinLines";
+import { count } from "./text/statistics";
 
-/** A paragraph this short may be corrected in every word. */
-const FEW_WORDS = 2;
+const LEAST_LIKENESS = 0.5;
 
 function distanceTo([left, top, width, height]: Box, { x, y }: Point): number {
 	return Math.hypot(
@@ -15,28 +14,46 @@ function distanceTo([left, top, width, height]: Box, { x, y }: Point): number {
 
 const paragraphsOf = (text: string) => text.trim().split(/\n\s*\n/);
 
-function couldBecome(before: string, after: string): boolean {
-	const words = before.split(/\s+/);
-	const kept = new Set(after.split(/\s+/));
-	return (
-		words.length <= FEW_WORDS ||
-		2 * words.filter((word) => kept.has(word)).length >= words.length
+function letterPairs(text: string): Set<string> {
+	const spaced = ` ${text.toLowerCase().replace(/\s+/g, " ")} `;
+	return new Set(
+		Array.from({ length: spaced.length - 1 }, (_, at) =>
+			spaced.slice(at, at + 2),
+		),
 	);
 }
 
-/** What each paragraph has become. One that was deleted, split or merged is given as it was. */
-function correctedParagraphs(before: string[], after: string[]): string[] {
-	const changes = diffArrays(before, after);
-	return changes.flatMap(({ value, added, removed }, position) => {
-		if (added) return [];
-		const next = changes[position + 1];
-		const replaced = removed && next?.added && next.count === value.length;
-		return value.map((paragraph, at) =>
-			replaced && couldBecome(paragraph, next.value[at])
-				? next.value[at]
-				: paragraph,
+function likeness(a: Set<string>, b: Set<string>): number {
+	return (2 * count([...a], (pair) => b.has(pair))) / (a.size + b.size);
+}
+
+/** Those that are much like the paragraph at `position`: the likest first, and among equals the nearest. */
+function alike(
+	paragraph: Set<string>,
+	position: number,
+	others: Set<string>[],
+): number[] {
+	const scores = others.map((other) => likeness(paragraph, other));
+	return [...others.keys()]
+		.filter((at) => scores[at] >= LEAST_LIKENESS)
+		.sort(
+			(a, b) =>
+				scores[b] - scores[a] ||
+				Math.abs(a - position) - Math.abs(b - position),
 		);
-	});
+}
+
+/** What a paragraph has become: the one most like it that is not more like another. */
+function corrected(
+	before: string[],
+	position: number,
+	after: string[],
+): string | undefined {
+	const [was, now] = [before.map(letterPairs), after.map(letterPairs)];
+	const heir = alike(was[position], position, now).find(
+		(at) => alike(now[at], at, was)[0] === position,
+	);
+	return heir === undefined ? undefined : after[heir];
 }
 
 function blockText(
@@ -53,9 +70,9 @@ function blockText(
 	const at = [...paragraphs.keys()].filter((each) => paragraphs[each] === text)[
 		twinsBefore
 	];
+	if (at === undefined) return shown(text);
 	return (
-		correctedParagraphs(paragraphs.map(shown), paragraphsOf(fullText))[at] ??
-		shown(text)
+		corrected(paragraphs.map(shown), at, paragraphsOf(fullText)) ?? shown(text)
 	);
 }
 

@@ -56,7 +56,6 @@ export const en = {
 		notInRange: "Enter a number from {{low}} to {{high}}.",
 	},
 	processing: {
-		title: "Scanning",
 		busy: "Scanning…",
 		piece: "Reading part {{piece}} of {{pieces}}…",
 		pickAgain: "Choose another photo",
@@ -90,7 +89,6 @@ export const en = {
 		withoutImage: "Save without image",
 		saved: "Saved",
 		saving: "Saving…",
-		fixFirst: "Correct the marked field first.",
 		image: "Scanned image",
 		imageMissing: "The image is missing.",
 		includeImage: "Include image when sharing",

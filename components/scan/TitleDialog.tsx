@@ -4,6 +4,7 @@ import { type TextInput, View } from "react-native";
 import { t } from "@/config/i18n";
 import { readTitle } from "@/domain/typedInput";
 import { Pill } from "../ui/buttons";
+import { FOCUSES_AT_ONCE } from "../ui/dialogFocus";
 import { Field } from "../ui/Field";
 import { layout } from "../ui/layout";
 import { Dialog } from "../ui/Panel";
@@ -41,7 +42,6 @@ export function TitleDialog({
 		<Dialog
 			title={heading}
 			onDismiss={onDismiss}
-			// `autoFocus` comes too early: the dialog would not know where to give focus back.
 			onShow={() => field.current?.focus()}
 		>
 			<form.Field
@@ -58,6 +58,7 @@ export function TitleDialog({
 						onChangeText={handleChange}
 						onSubmitEditing={submit}
 						returnKeyType="done"
+						autoFocus={FOCUSES_AT_ONCE}
 						selectTextOnFocus
 					/>
 				)}

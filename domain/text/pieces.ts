@@ -1,8 +1,8 @@
 import type { TextLine } from "../findings";
 import { type Box, boxAround, type Quad, type Size } from "../geometry";
+import { RECOGNIZER_SIDE } from "../images";
 import { heightOf, lengthOf, shareInk, stitch } from "./stitch";
 
-const LONGEST_PIECE = 2048;
 /** Holds a headline whole, or enough letters of a banner to match its two parts. */
 const OVERLAP = 400;
 
@@ -16,8 +16,8 @@ type Readings = { earlier: TextLine[]; later: TextLine[] };
 /** Equal, overlapping pieces along the image's long side, as few as will fit a recognizer. */
 export function planPieces({ width, height }: Size): Box[] {
 	const length = Math.max(width, height);
-	if (length <= LONGEST_PIECE) return [[0, 0, width, height]];
-	const count = Math.ceil((length - OVERLAP) / (LONGEST_PIECE - OVERLAP));
+	if (length <= RECOGNIZER_SIDE) return [[0, 0, width, height]];
+	const count = Math.ceil((length - OVERLAP) / (RECOGNIZER_SIDE - OVERLAP));
 	const size = Math.ceil((length - OVERLAP) / count) + OVERLAP;
 	return Array.from({ length: count }, (_, index) => {
 		const start = Math.round((index * (length - size)) / (count - 1));

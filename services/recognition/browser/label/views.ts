@@ -15,7 +15,7 @@ const VIEWS = [
 const MAX_ASPECT = 4;
 
 /** The size nearest to the photo's shape that the model takes, with about `side` squared pixels. */
-export function viewSize({ width, height }: Size, side: number): Size {
+function viewSize({ width, height }: Size, side: number): Size {
 	const stretch = Math.sqrt(clamp(width / height, 1 / MAX_ASPECT, MAX_ASPECT));
 	const snap = (length: number) =>
 		Math.round(length / COARSEST_STRIDE) * COARSEST_STRIDE;

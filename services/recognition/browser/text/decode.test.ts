@@ -53,6 +53,7 @@ describe("decoding", () => {
 
 	test("a bullet stands apart from its item", () => {
 		expect(decode(..."·total")).toBe("• total");
+		expect(decode("•", "", "•", ..." 1234")).toBe("•• 1234");
 	});
 
 	test("punctuation is not dropped to make a word", () => {

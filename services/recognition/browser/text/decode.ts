@@ -51,9 +51,11 @@ export function decodeText(steps: Chances[], spelling: Spelling): string {
 		.reduce((best, prefix) => (final(prefix) > final(best) ? prefix : best))
 		.text.trim()
 		.replace(ELIDED_ARTICLE, "l")
-		.replace(/^[·•] ?/, "• ")
+		.replace(/^[·•](?![·•]) ?/, "• ")
 		.trimEnd();
 }
+
+export const SURE = 0.9;
 
 /** The mean chance of the characters on the likeliest path. */
 export function confidenceOf(steps: Chances[]): number {

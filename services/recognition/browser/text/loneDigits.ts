@@ -1,9 +1,9 @@
 import type { Point } from "@/domain/geometry";
+import { SURE } from "./decode";
 import type { Reading } from "./imageReader";
 import { offsetIn, pointIn, type Strip } from "./strip";
 
 // The detector often overlooks a 1 that stands alone, as in a receipt's column of quantities.
-const SURE = 0.9;
 /** In line heights. */
 const ROW_PITCH = { least: 0.6, most: 3 };
 

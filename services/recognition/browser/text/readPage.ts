@@ -1,4 +1,5 @@
 import type { TextLine } from "@/domain/findings";
+import { SURE } from "./decode";
 import type { Reading } from "./imageReader";
 import { isLoneDigit, placesBeside } from "./loneDigits";
 import {
@@ -14,7 +15,6 @@ import {
 export type ReadStrips = (strips: Strip[]) => Promise<Reading[]>;
 
 const SAMPLE_LINES = 4;
-const SURE = 0.9;
 const BEYOND_DOUBT = 0.93;
 /** One or two characters look like something from any side. */
 const LEAST_EVIDENCE = 2;
