@@ -19,6 +19,9 @@ const FEW_CHARACTERS = 24;
 /** Radians. The detector is best on level lines, so a steeper page is levelled and seen again. */
 const STEEP = 0.35;
 
+/** A busy worker's heap swells by some 60 MB and stays so. After this many lines the workers are replaced. */
+const LINES_PER_POOL = 500;
+
 const pool = Array.from(
 	{ length: Math.min(MAX_WORKERS, navigator.hardwareConcurrency) },
 	() => workerClient<TextWorker>("text"),
@@ -66,17 +69,29 @@ async function scan(file: Blob, { signal, live }: EngineOptions) {
 	return characterCount(large) > characterCount(lines) ? large : lines;
 }
 
+function warmUp(): void {
+	for (const worker of pool) worker.call((api) => api.load()).catch(() => {});
+}
+
+let linesRead = 0;
+
+function renewWhenWorn(lines: TextLine[]): void {
+	linesRead += lines.length;
+	if (linesRead < LINES_PER_POOL) return;
+	linesRead = 0;
+	for (const worker of pool) worker.stop();
+	warmUp();
+}
+
 /** The workers hold one image at a time, so scans take turns. */
 let lastScan: Promise<unknown> = Promise.resolve();
 
 export const textEngine: Engines["text"] = {
 	readsAnyWayUp: true,
-	warmUp() {
-		for (const worker of pool) worker.call((api) => api.load()).catch(() => {});
-	},
+	warmUp,
 	find(uri, options) {
 		const lines = lastScan.then(() => scan(blobAt(uri), options));
-		lastScan = lines.catch(() => {});
+		lastScan = lines.then(renewWhenWorn, () => {});
 		return lines;
 	},
 };
