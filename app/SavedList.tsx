@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useDeferredValue, useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { FoundScans } from "@/components/saved/FoundScans";
 import { KindFilter } from "@/components/saved/KindFilter";
@@ -37,8 +37,7 @@ function Problems() {
 export function SavedList({ navigation }: RouteProps<"SavedList">) {
 	const { status, summaries } = useSavedList();
 	const [kind, setKind] = useState<ScanKind | null>(null);
-	const [typed, setTyped] = useState("");
-	const query = useDeferredValue(typed);
+	const [query, setQuery] = useState("");
 	const open = useCallback(
 		(id: string) => navigation.navigate("SavedDetail", { id }),
 		[navigation],
@@ -78,8 +77,8 @@ export function SavedList({ navigation }: RouteProps<"SavedList">) {
 				<Field
 					label={t("list.search")}
 					placeholder={t("list.search")}
-					value={typed}
-					onChangeText={setTyped}
+					value={query}
+					onChangeText={setQuery}
 					autoCapitalize="none"
 					autoCorrect={false}
 					returnKeyType="search"

@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list";
-import { memo } from "react";
 import { View } from "react-native";
 import { t } from "@/config/i18n";
 import { space } from "@/constants/theme";
@@ -22,7 +21,7 @@ function NoMatch() {
 	);
 }
 
-export const FoundScans = memo(function FoundScans({
+export function FoundScans({
 	kind,
 	query,
 	onOpen,
@@ -45,4 +44,4 @@ export const FoundScans = memo(function FoundScans({
 			ListEmptyComponent={searchable ? NoMatch : null}
 		/>
 	);
-});
+}
