@@ -94,6 +94,48 @@ describe("after an edit, a tap gives", () => {
 	});
 });
 
+describe("in a paragraph that runs on through columns, a tap gives", () => {
+	const parts = [
+		"The ferry leaves the north quay at ten and\ncalls at both islands on its way to the",
+		"mainland, where a bus meets it on weekdays\nand takes passengers to the railway",
+		"station in time for the noon train south.",
+	];
+	const textOf = (texts) => `Timetable\n\n${texts.join("\n")}\n\nFares`;
+	const page = {
+		...pageOf(["Timetable", ...parts, "Fares"]),
+		fullText: textOf(parts),
+		originalText: textOf(parts),
+	};
+	const tapParts = (result) => tapEach(result).slice(1, -1);
+
+	test("each column's part alone", () => {
+		expect(tapParts(page)).toEqual(parts);
+		expect(tapParts(toggleJoin(page))).toEqual(
+			parts.map((part) => part.replace("\n", " ")),
+		);
+	});
+
+	test("a corrected letter in its own part", () => {
+		fc.assert(
+			fc.property(fc.nat(2), fc.nat(), (which, where) => {
+				const corrected = parts.with(
+					which,
+					[...parts[which]]
+						.toSpliced(where % parts[which].length, 0, "x")
+						.join(""),
+				);
+				expect(tapParts(editText(page, textOf(corrected)))).toEqual(corrected);
+			}),
+			{ seed: 7, numRuns: 500 },
+		);
+	});
+
+	test.each([0, 1, 2])("deleted part %i as it was recognized", (which) => {
+		const edited = editText(page, textOf(parts.toSpliced(which, 1)));
+		expect(tapParts(edited)).toEqual(parts);
+	});
+});
+
 test("a corrected letter shows in its own block and no other, even among twins", () => {
 	const block = fc.constantFrom(
 		"Tickets",

@@ -4,6 +4,9 @@ import { joinLines } from "./text/joinLines";
 import { count } from "./text/statistics";
 
 const LEAST_LIKENESS = 0.5;
+const BLANK_LINE = /\n\s*\n/;
+/** How many characters on each side of a column break tell where it has moved to. */
+const CONTEXT = 30;
 
 function distanceTo([left, top, width, height]: Box, { x, y }: Point): number {
 	return Math.hypot(
@@ -12,7 +15,7 @@ function distanceTo([left, top, width, height]: Box, { x, y }: Point): number {
 	);
 }
 
-const paragraphsOf = (text: string) => text.trim().split(/\n\s*\n/);
+const paragraphsOf = (text: string) => text.trim().split(BLANK_LINE);
 
 function letterPairs(text: string): Set<string> {
 	const spaced = ` ${text.toLowerCase().replace(/\s+/g, " ")} `;
@@ -56,24 +59,61 @@ function corrected(
 	return heir === undefined ? undefined : after[heir];
 }
 
-function blockText(
-	{ blocks, originalText, fullText, joins }: TextResult,
-	position: number,
-): string {
-	const shown = (text: string) => (joins ? joinLines(text) : text);
-	const { text } = blocks[position];
-	const paragraphs = paragraphsOf(originalText);
-	const twinsBefore = blocks
-		.slice(0, position)
-		.filter((block) => block.text === text).length;
-	// A block that runs on into the next column is only part of a paragraph, and is not found.
-	const at = [...paragraphs.keys()].filter((each) => paragraphs[each] === text)[
-		twinsBefore
+/** The gap between words in `after` whose surroundings are most like those of `offset` in `before`. */
+function matchingGap(before: string, offset: number, after: string): number {
+	if (offset === 0) return 0;
+	if (offset === before.length) return after.length;
+	const sidesOf = (text: string, at: number) => [
+		letterPairs(text.slice(Math.max(0, at - CONTEXT), at).trim()),
+		letterPairs(text.slice(at, at + CONTEXT).trim()),
 	];
-	if (at === undefined) return shown(text);
-	return (
-		corrected(paragraphs.map(shown), at, paragraphsOf(fullText)) ?? shown(text)
+	const wanted = sidesOf(before, offset);
+	const [best] = [...after.matchAll(/^|\s+|$/g)]
+		.map(({ index }) => {
+			const [head, tail] = sidesOf(after, index);
+			return {
+				index,
+				score: likeness(head, wanted[0]) + likeness(tail, wanted[1]),
+			};
+		})
+		.sort(
+			(a, b) =>
+				b.score - a.score ||
+				Math.abs(a.index - offset) - Math.abs(b.index - offset),
+		);
+	return best.index;
+}
+
+/** The paragraph that holds a block, and its offset there: 0 unless it runs on from another column. */
+function placeOf({ blocks, originalText }: TextResult, position: number) {
+	let [start, end] = [0, 0];
+	for (const { text } of blocks.slice(0, position + 1)) {
+		start = originalText.indexOf(text, end);
+		end = start + text.length;
+	}
+	const upToBlock = originalText.slice(0, start).split(BLANK_LINE);
+	return {
+		paragraph: upToBlock.length - 1,
+		offset: upToBlock[upToBlock.length - 1].length,
+	};
+}
+
+function blockText(result: TextResult, position: number): string {
+	const shown = (text: string) => (result.joins ? joinLines(text) : text);
+	const { text } = result.blocks[position];
+	const paragraphs = paragraphsOf(result.originalText);
+	const { paragraph, offset } = placeOf(result, position);
+	const now = corrected(
+		paragraphs.map(shown),
+		paragraph,
+		paragraphsOf(result.fullText),
 	);
+	if (now === undefined) return shown(text);
+	// Both edges are taken at the line break that parts the block from its neighbour.
+	const [from, to] = [Math.max(0, offset - 1), offset + text.length].map(
+		(edge) => matchingGap(paragraphs[paragraph], edge, now),
+	);
+	return now.slice(from, to).trim() || shown(text);
 }
 
 /** The text of the block nearest a tap and within `reach` of it; the smallest where blocks overlap. */
