@@ -73,6 +73,16 @@ describe("after an edit, a tap gives", () => {
 			"Pay at the kiosk\n\nMy note\n\nOpen till ten",
 			["ST0P", "Pay at the kiosk", "Open till ten"],
 		],
+		[
+			"both halves of a block that was split",
+			"ST0P\n\nPay at\n\nthe kiosk\n\nOpen till ten",
+			["ST0P", "Pay at\n\nthe kiosk", "Open till ten"],
+		],
+		[
+			"no neighbour that was merged with it",
+			"ST0P Pay at the kiosk\nOpen till ten",
+			["ST0P", "Pay at the kiosk", "Open till ten"],
+		],
 	])("%s", (_, edited, expected) => {
 		expect(tapEach(editText(page, edited))).toEqual(expected);
 	});
@@ -83,6 +93,12 @@ describe("after an edit, a tap gives", () => {
 			"Large tea 2.40",
 			"Large tea 2.90",
 		]);
+	});
+
+	test("no neighbour whose first word merely recurs in the block", () => {
+		const song = pageOf(["We row on and on, we row", "0n to the far quay"]);
+		const corrected = ["We row on and on, we row", "On to the far quay"];
+		expect(tapEach(editText(song, corrected.join("\n\n")))).toEqual(corrected);
 	});
 
 	test("no piece of an unrelated text", () => {
@@ -161,5 +177,24 @@ test("a corrected letter shows in its own block and no other, even among twins",
 			},
 		),
 		{ seed: 7, numRuns: 1000 },
+	);
+});
+
+test("moving blank lines about never changes which words a tap gives", () => {
+	const blocks = [
+		"Ferry times",
+		"The ferry leaves the north quay at ten and calls at both islands",
+		"A bus meets the ferry on weekdays and takes passengers to the station",
+		"Dogs go free",
+	];
+	const words = blocks.join(" ").split(" ");
+	const gap = fc.constantFrom(" ", " ", " ", " ", " ", " ", "\n", "\n\n");
+	fc.assert(
+		fc.property(fc.tuple(...words.map(() => gap)), (gaps) => {
+			const edited = words.map((word, at) => word + gaps[at]).join("");
+			const tapped = tapEach(editText(pageOf(blocks), edited));
+			expect(tapped.map((text) => text.replace(/\s+/g, " "))).toEqual(blocks);
+		}),
+		{ seed: 7, numRuns: 300 },
 	);
 });
