@@ -6,7 +6,6 @@ function phoneProject(platform) {
 		preset: `jest-expo/${platform}`,
 		displayName: platform,
 		testMatch: ["<rootDir>/{app,services}/**/*.test.{ts,tsx}"],
-		testPathIgnorePatterns: ["<rootDir>/services/recognition/browser/"],
 		moduleNameMapper: {
 			...appImports,
 			// Metro takes the source, whose gesture callbacks Babel can turn into worklets.
@@ -37,9 +36,7 @@ module.exports = {
 		{
 			displayName: "rules",
 			moduleNameMapper: appImports,
-			testMatch: [
-				"<rootDir>/{domain,scripts,services/recognition/browser}/**/*.test.ts",
-			],
+			testMatch: ["<rootDir>/{domain,scripts,modules}/**/*.test.ts"],
 			transform: {
 				"\\.ts$": ["babel-jest", { presets: ["babel-preset-expo"] }],
 			},

@@ -10,7 +10,7 @@ import {
 	withResult,
 } from "./openScan";
 import { SAMPLE_IMAGE, sampleDraft, sampleText } from "./testing/drafts";
-import { editText } from "./textEdits";
+import { editText } from "./text/edits";
 
 const note = sampleDraft("text", sampleText("Hello"));
 const dog = sampleDraft(

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { draftOf, withResult } from "@/domain/openScan";
 import type { Scan, ScanKind } from "@/domain/scan";
-import { editText } from "@/domain/textEdits";
+import { editText } from "@/domain/text/edits";
 import { saveDraft } from "@/services/saved/repository";
 import { filesUnder, Paths } from "./fakes/fileSystem";
 import { pickedPhoto } from "./fakes/picker";

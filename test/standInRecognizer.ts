@@ -3,7 +3,7 @@ import { faceResultOf } from "@/domain/faces";
 import { cornersOf } from "@/domain/geometry";
 import { labelResultOf } from "@/domain/labels";
 import type { Results } from "@/domain/scan";
-import { textResultOf } from "@/domain/textEdits";
+import { textResultOf } from "@/domain/text/edits";
 
 const IMAGE = { width: 800, height: 600 };
 

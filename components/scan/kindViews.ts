@@ -1,7 +1,7 @@
 import type { ComponentType } from "react";
 import type { Box, Point } from "@/domain/geometry";
 import type { Results, ScanKind } from "@/domain/scan";
-import { blockTextAt } from "@/domain/textBlocks";
+import { blockTextAt } from "@/domain/text/blocks";
 import { CodeEditor } from "../code/CodeEditor";
 import { FaceEditor } from "../face/FaceEditor";
 import { LabelEditor } from "../label/LabelEditor";

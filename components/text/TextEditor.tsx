@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { t } from "@/config/i18n";
 import { LENGTH_LIMITS } from "@/domain/scan";
-import { editText, toggleJoin } from "@/domain/textEdits";
+import { editText, toggleJoin } from "@/domain/text/edits";
 import { readWithin } from "@/domain/typedInput";
 import { CheckedField } from "../scan/CheckedField";
 import type { EditorProps } from "../scan/editing";

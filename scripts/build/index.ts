@@ -2,10 +2,10 @@ import { execFileSync } from "node:child_process";
 import { cp, mkdtemp, rm } from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
+import { writeTextModels } from "@/modules/web-engines/build/textModels";
+import { writeVisionModels } from "@/modules/web-engines/build/visionModels";
 import { writeIcons } from "./icons";
 import { writeServiceWorker } from "./serviceWorker";
-import { writeTextModels } from "./textModels";
-import { writeVisionModels } from "./visionModels";
 import { writeWorkers } from "./workers";
 
 /** Expo exports only into the project, so the page is made there and then copied. */

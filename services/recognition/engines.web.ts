@@ -1,7 +1,4 @@
-import { codeEngine } from "./browser/code/codeEngine.web";
-import { faceEngine } from "./browser/face/faceEngine.web";
-import { labelEngine } from "./browser/label/labelEngine.web";
-import { textEngine } from "./browser/text/textEngine.web";
+import { codeEngine, faceEngine, labelEngine, textEngine } from "web-engines";
 import type { Engines } from "./engine";
 
 export const engines: Engines = {

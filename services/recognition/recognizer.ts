@@ -3,7 +3,7 @@ import { faceResultOf } from "@/domain/faces";
 import type { Picture } from "@/domain/images";
 import { labelResultOf } from "@/domain/labels";
 import type { Results, ScanKind } from "@/domain/scan";
-import { textResultOf } from "@/domain/textEdits";
+import { textResultOf } from "@/domain/text/edits";
 import { measure } from "../images/measure";
 import { engines } from "./engines";
 import { type ReadOptions, readLines } from "./readLines";

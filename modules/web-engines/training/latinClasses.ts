@@ -1,4 +1,4 @@
-import type { FloatLayer } from "../onnx/foldLayers";
+import type { FloatLayer } from "../build/onnx/foldLayers";
 
 const LATIN = /^[\x20-\x7e\u00a1-\u017f—•™…≤≥]+$/;
 /** Characters of the Chinese dictionary that the reader gives for Latin ones. */

@@ -1,12 +1,7 @@
-import type { Box, Point } from "./geometry";
-import type { TextResult } from "./scan";
-import {
-	followGap,
-	followParagraph,
-	textOf,
-	timesIn,
-} from "./text/followEdits";
-import { joinLines } from "./text/joinLines";
+import type { Box, Point } from "../geometry";
+import type { TextResult } from "../scan";
+import { followGap, followParagraph, textOf, timesIn } from "./followEdits";
+import { joinLines } from "./joinLines";
 
 const BLANK_LINE = /\n\s*\n/;
 

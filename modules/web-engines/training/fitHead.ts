@@ -1,7 +1,7 @@
 import "@tensorflow/tfjs-backend-wasm";
 import * as tf from "@tensorflow/tfjs-core";
-import { HEAD_CLASSES } from "@/services/recognition/browser/text/latinSigns";
-import { type FloatLayer, POINTWISE } from "../onnx/foldLayers";
+import { type FloatLayer, POINTWISE } from "../build/onnx/foldLayers";
+import { HEAD_CLASSES } from "../src/text/latinSigns";
 import { type Dice, diceFrom } from "./dice";
 import type { Lesson } from "./lessons";
 

@@ -1,8 +1,8 @@
-import type { TextLine } from "./findings";
-import { boxWithin, type Size } from "./geometry";
-import type { TextResult } from "./scan";
-import { joinLines } from "./text/joinLines";
-import { layOutText } from "./text/layout";
+import type { TextLine } from "../findings";
+import { boxWithin, type Size } from "../geometry";
+import type { TextResult } from "../scan";
+import { joinLines } from "./joinLines";
+import { layOutText } from "./layout";
 
 type Join = NonNullable<TextResult["joins"]>[number];
 

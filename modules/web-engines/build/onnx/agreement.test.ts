@@ -4,7 +4,7 @@ import { execFileSync } from "node:child_process";
 test("the kernels give the chances that onnxruntime gives", () => {
 	const printed = execFileSync(
 		process.execPath,
-		["--import", "tsx", "scripts/build/onnx/agreement.ts"],
+		["--import", "tsx", "modules/web-engines/build/onnx/agreement.ts"],
 		{ encoding: "utf8" },
 	);
 	const { detector, reader } = JSON.parse(printed);

@@ -1,6 +1,6 @@
 import { fork } from "node:child_process";
 import { availableParallelism } from "node:os";
-import type { FloatLayer } from "../onnx/foldLayers";
+import type { FloatLayer } from "../build/onnx/foldLayers";
 import { fitHead } from "./fitHead";
 import type { Course, Lesson } from "./lessons";
 
@@ -21,7 +21,7 @@ export async function learnLatinHead(course: Course): Promise<FloatLayer[]> {
 }
 
 function drawLessons(course: Course, lines: number[]): Promise<Lesson[]> {
-	const child = fork("scripts/build/latin/lessons.ts", {
+	const child = fork("modules/web-engines/training/lessons.ts", {
 		execArgv: ["--import", "tsx"],
 		serialization: "advanced",
 	});

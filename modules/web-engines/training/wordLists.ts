@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import type { WordLists } from "@/services/recognition/browser/text/spelling";
+import type { WordLists } from "../src/text/spelling";
 
 /** SCOWL's size levels. Above these the words are rarer than misreadings. */
 const LEVELS = [10, 20, 35, 40];

@@ -2,13 +2,13 @@ import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, readdir, readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
-import { TEXT_FILES } from "@/services/recognition/browser/text/files";
-import { HEAD_CLASSES } from "@/services/recognition/browser/text/latinSigns";
-import { encodeModel } from "@/services/recognition/browser/text/network/model";
-import { keepLatinClasses } from "./latin/latinClasses";
-import { learnLatinHead } from "./latin/latinHead";
-import type { Course } from "./latin/lessons";
-import { wordLists } from "./latin/wordLists";
+import { TEXT_FILES } from "../src/text/files";
+import { HEAD_CLASSES } from "../src/text/latinSigns";
+import { encodeModel } from "../src/text/network/model";
+import { keepLatinClasses } from "../training/latinClasses";
+import { learnLatinHead } from "../training/latinHead";
+import type { Course } from "../training/lessons";
+import { wordLists } from "../training/wordLists";
 import { compileKernels } from "./onnx/compileKernels";
 import { foldLayers } from "./onnx/foldLayers";
 import { packLayers } from "./onnx/packLayers";
@@ -16,8 +16,8 @@ import { packLayers } from "./onnx/packLayers";
 const CACHE = "node_modules/.cache/text-engine";
 /** Besides its course, the Latin head depends on the code in these folders. */
 const HEAD_SOURCES = [
-	"scripts/build/latin",
-	"services/recognition/browser/text/network",
+	"modules/web-engines/training",
+	"modules/web-engines/src/text/network",
 ];
 
 const asset = (name: string) =>

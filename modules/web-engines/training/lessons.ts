@@ -1,13 +1,10 @@
 // Run as a child process: draws one share of the lines and answers with their lessons.
-import {
-	chancesOf,
-	likeliest,
-} from "@/services/recognition/browser/text/chances";
-import { lineInput } from "@/services/recognition/browser/text/imageReader";
-import { HEAD_CLASSES } from "@/services/recognition/browser/text/latinSigns";
-import type { Model } from "@/services/recognition/browser/text/network/model";
-import { scoreLine } from "@/services/recognition/browser/text/network/reader";
-import { Network } from "@/services/recognition/browser/text/network/runtime";
+import { chancesOf, likeliest } from "../src/text/chances";
+import { lineInput } from "../src/text/imageReader";
+import { HEAD_CLASSES } from "../src/text/latinSigns";
+import type { Model } from "../src/text/network/model";
+import { scoreLine } from "../src/text/network/reader";
+import { Network } from "../src/text/network/runtime";
 import { diceFrom } from "./dice";
 import { drawLine, openFonts } from "./drawLine";
 import { labelSteps } from "./labelSteps";

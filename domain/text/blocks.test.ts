@@ -1,7 +1,7 @@
 import fc from "fast-check";
-import { sampleText } from "./testing/drafts";
-import { blockTextAt } from "./textBlocks";
-import { editText, toggleJoin } from "./textEdits";
+import { sampleText } from "../testing/drafts";
+import { blockTextAt } from "./blocks";
+import { editText, toggleJoin } from "./edits";
 
 const WRAPPED =
 	"The committee met on Monday to hear the infor-\nmation that had been gathered over the course of\nthe winter.";

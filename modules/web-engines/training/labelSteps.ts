@@ -1,4 +1,4 @@
-import { MARKS, SIGNS } from "@/services/recognition/browser/text/latinSigns";
+import { MARKS, SIGNS } from "../src/text/latinSigns";
 import type { DrawnCharacter } from "./drawLine";
 
 /** How many steps from a character's edge the reader may report it. */

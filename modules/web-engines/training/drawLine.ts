@@ -2,11 +2,8 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { create, type Font } from "fontkit";
 import sharp from "sharp";
-import {
-	LINE_HEIGHT,
-	STEP_WIDTH,
-} from "@/services/recognition/browser/text/network/reader";
-import type { Pixels } from "@/services/recognition/browser/text/pixels";
+import { LINE_HEIGHT, STEP_WIDTH } from "../src/text/network/reader";
+import type { Pixels } from "../src/text/pixels";
 import type { Dice } from "./dice";
 
 const FAMILIES = [

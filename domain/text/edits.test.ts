@@ -1,9 +1,9 @@
 import fc from "fast-check";
-import { cornersOf } from "./geometry";
-import { KIND_RULES } from "./kinds";
-import { sampleText } from "./testing/drafts";
-import { joinLines } from "./text/joinLines";
-import { editText, textResultOf, toggleJoin } from "./textEdits";
+import { cornersOf } from "../geometry";
+import { KIND_RULES } from "../kinds";
+import { sampleText } from "../testing/drafts";
+import { editText, textResultOf, toggleJoin } from "./edits";
+import { joinLines } from "./joinLines";
 
 const WRAPPED =
 	"The committee met on Monday to hear the infor-\nmation that had been gathered over the course of\nthe winter.";

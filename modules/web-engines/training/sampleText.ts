@@ -1,4 +1,4 @@
-import { MARKS } from "@/services/recognition/browser/text/latinSigns";
+import { MARKS } from "../src/text/latinSigns";
 import type { Dice } from "./dice";
 
 const ACCENTED = [..."ààèèìòùáééíííóúýśćńâêîîôãõääëïööåčšžěřççşąę"];

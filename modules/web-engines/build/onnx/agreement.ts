@@ -1,22 +1,13 @@
 // Prints how far the kernels' answers are from onnxruntime's on the original models.
 import { readFile } from "node:fs/promises";
 import { env, InferenceSession, Tensor } from "onnxruntime-web";
-import { softmax } from "@/services/recognition/browser/text/chances";
-import { detectText } from "@/services/recognition/browser/text/network/detector";
-import {
-	LINE_HEIGHT,
-	scoreLine,
-} from "@/services/recognition/browser/text/network/reader";
-import {
-	type Grid,
-	Network,
-} from "@/services/recognition/browser/text/network/runtime";
-import {
-	sampleStrip,
-	standardize,
-} from "@/services/recognition/browser/text/pixels";
-import { diceFrom } from "../latin/dice";
-import { drawLine, openFonts } from "../latin/drawLine";
+import { softmax } from "../../src/text/chances";
+import { detectText } from "../../src/text/network/detector";
+import { LINE_HEIGHT, scoreLine } from "../../src/text/network/reader";
+import { type Grid, Network } from "../../src/text/network/runtime";
+import { sampleStrip, standardize } from "../../src/text/pixels";
+import { diceFrom } from "../../training/dice";
+import { drawLine, openFonts } from "../../training/drawLine";
 import { compileKernels } from "./compileKernels";
 import { foldLayers } from "./foldLayers";
 import { packLayers } from "./packLayers";
