@@ -8,11 +8,12 @@ import { t } from "@/config/i18n";
 import { palette } from "@/constants/theme";
 import type { Picture } from "@/domain/images";
 import { useCamera } from "@/hooks/useCamera";
+import { useGallery } from "@/hooks/useGallery";
 import { useOnce } from "@/hooks/useOnce";
 import { captureInTime } from "@/services/camera/captureInTime";
 import { temporaryImages } from "@/services/images/temporaryImages";
 import { notify } from "@/stores/feedback";
-import { type RouteProps, useGallery } from "./routes";
+import type { RouteProps } from "./routes";
 
 const CAPTURE_LIMIT_MS = 10_000;
 

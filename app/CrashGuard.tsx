@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from "react";
 import { Pill } from "@/components/ui/buttons";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { Frame } from "@/components/ui/Frame";
 import { CircleAlert } from "@/components/ui/icons";
-import { Placard } from "@/components/ui/Placard";
 import { t } from "@/config/i18n";
 
 /** Catches a screen's render error. A draft lives outside the screen, so Retry brings it back. */
@@ -20,7 +20,7 @@ export class CrashGuard extends Component<
 		if (!this.state.crashed) return this.props.children;
 		return (
 			<Frame>
-				<Placard
+				<EmptyState
 					icon={CircleAlert}
 					title={t("failure.screen")}
 					body={t("failure.screenHelp")}
@@ -34,7 +34,7 @@ export class CrashGuard extends Component<
 						label={t("action.home")}
 						onPress={this.props.onHome}
 					/>
-				</Placard>
+				</EmptyState>
 			</Frame>
 		);
 	}

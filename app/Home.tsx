@@ -2,11 +2,11 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KIND_VIEWS } from "@/components/scan/kindViews";
+import { AppText } from "@/components/ui/AppText";
 import { Pill, RoundAction, Tappable } from "@/components/ui/buttons";
 import { Frame } from "@/components/ui/Frame";
 import { Bookmark, Cog, Lightbulb } from "@/components/ui/icons";
 import { layout } from "@/components/ui/layout";
-import { Words } from "@/components/ui/Words";
 import { t } from "@/config/i18n";
 import { accents, palette, space } from "@/constants/theme";
 import { SCAN_KINDS } from "@/domain/scan";
@@ -25,10 +25,10 @@ export function Home({ navigation }: RouteProps<"Home">) {
 		<Frame>
 			<View style={[layout.row, styles.header]}>
 				<View style={layout.fill}>
-					<Words role="heading" size="title">
+					<AppText role="heading" size="title">
 						{t("home.title")}
-					</Words>
-					<Words tone="muted">{t("home.subtitle")}</Words>
+					</AppText>
+					<AppText tone="muted">{t("home.subtitle")}</AppText>
 				</View>
 				<RoundAction
 					icon={Cog}
@@ -53,11 +53,11 @@ export function Home({ navigation }: RouteProps<"Home">) {
 						>
 							<Icon size={36} strokeWidth={1.75} color={accents[kind]} />
 							<View>
-								<Words size="strong">{t(`kind.${kind}`)}</Words>
+								<AppText size="strong">{t(`kind.${kind}`)}</AppText>
 								{!sideways && (
-									<Words size="small" tone="muted">
+									<AppText size="small" tone="muted">
 										{t(`purpose.${kind}`)}
-									</Words>
+									</AppText>
 								)}
 							</View>
 						</Tappable>
@@ -66,9 +66,9 @@ export function Home({ navigation }: RouteProps<"Home">) {
 			</View>
 			<View style={[layout.row, layout.centre]}>
 				<Lightbulb size={18} color={palette.muted} />
-				<Words size="small" tone="muted">
+				<AppText size="small" tone="muted">
 					{t("home.tip")}
-				</Words>
+				</AppText>
 			</View>
 			<Pill
 				icon={Bookmark}

@@ -3,17 +3,18 @@ import { ScrollView, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { CameraStage } from "@/components/camera/CameraStage";
 import { BoxOverlay } from "@/components/scan/BoxOverlay";
+import { AppText } from "@/components/ui/AppText";
 import { Pill } from "@/components/ui/buttons";
 import { layout } from "@/components/ui/layout";
-import { Words } from "@/components/ui/Words";
 import { t } from "@/config/i18n";
 import { accents } from "@/constants/theme";
 import { boxInPreview, liesLikePreview } from "@/domain/liveRead";
 import { useCamera } from "@/hooks/useCamera";
+import { useGallery } from "@/hooks/useGallery";
 import { useLiveRead } from "@/hooks/useLiveRead";
 import { useSideways } from "@/hooks/useSideways";
 import { openDraft } from "@/stores/draft";
-import { type RouteProps, useGallery } from "./routes";
+import type { RouteProps } from "./routes";
 
 export function LiveRead({ navigation }: RouteProps<"LiveRead">) {
 	const camera = useCamera();
@@ -60,9 +61,9 @@ export function LiveRead({ navigation }: RouteProps<"LiveRead">) {
 						sideways && layout.fill,
 					]}
 				>
-					<Words tone={text ? "text" : "muted"}>
+					<AppText tone={text ? "text" : "muted"}>
 						{text || t("camera.aim")}
-					</Words>
+					</AppText>
 				</ScrollView>
 				<Pill label={t("camera.freeze")} disabled={!text} onPress={freeze} />
 			</View>

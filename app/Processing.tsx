@@ -1,14 +1,15 @@
 import { View } from "react-native";
 import { Photo } from "@/components/scan/Photo";
 import { Pill } from "@/components/ui/buttons";
+import { Busy, EmptyState } from "@/components/ui/EmptyState";
 import { Frame } from "@/components/ui/Frame";
 import { CircleAlert } from "@/components/ui/icons";
 import { layout } from "@/components/ui/layout";
-import { Busy, Placard } from "@/components/ui/Placard";
 import { t } from "@/config/i18n";
+import { useGallery } from "@/hooks/useGallery";
 import { useRunningScan } from "@/hooks/useRunningScan";
 import { failureMessage } from "@/i18n/messages";
-import { type RouteProps, useGallery } from "./routes";
+import type { RouteProps } from "./routes";
 
 export function Processing({
 	navigation,
@@ -21,13 +22,13 @@ export function Processing({
 	return (
 		<Frame title={t(`kind.${job.kind}`)}>
 			{failure ? (
-				<Placard icon={CircleAlert} title={failureMessage(failure)}>
+				<EmptyState icon={CircleAlert} title={failureMessage(failure)}>
 					{failure === "scanFailed" || failure === "storageFull" ? (
 						<Pill label={t("action.retry")} onPress={retry} />
 					) : (
 						<Pill label={t("processing.pickAgain")} onPress={pickAgain} />
 					)}
-				</Placard>
+				</EmptyState>
 			) : (
 				<View style={layout.fill}>
 					{image && <Photo uri={image.uri} />}

@@ -12,7 +12,7 @@ import { useRereading } from "@/hooks/useRereading";
 import { refusalMessage, storageCause } from "@/i18n/messages";
 import { bestEffort } from "@/services/bestEffort";
 import { saveDraft } from "@/services/saved/repository";
-import { shell } from "@/services/shell";
+import { system } from "@/services/system/system";
 import { closeDraft, currentDraft, type ScanStore } from "@/stores/draft";
 import { ask, notify } from "@/stores/feedback";
 import { useSettings } from "@/stores/settings";
@@ -44,7 +44,7 @@ function Draft({
 				{ ...settle(open).scan, title },
 				withImage ? open.imageUri : null,
 			);
-			void bestEffort(shell.keepStoredData);
+			void bestEffort(system.keepStoredData);
 			closeDraft();
 			liftGuard();
 			setNaming(false);

@@ -3,14 +3,13 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { ScanView } from "@/components/scan/ScanView";
 import { TitleDialog } from "@/components/scan/TitleDialog";
+import { AppText } from "@/components/ui/AppText";
 import { BarAction, Chip, Pill, RoundAction } from "@/components/ui/buttons";
+import { Busy, EmptyState } from "@/components/ui/EmptyState";
 import { Frame } from "@/components/ui/Frame";
 import { CircleAlert, Pencil, RefreshCw, Trash } from "@/components/ui/icons";
 import { layout } from "@/components/ui/layout";
-import { Busy, Placard } from "@/components/ui/Placard";
-import { Words } from "@/components/ui/Words";
 import { t } from "@/config/i18n";
-import { agreeToDelete, deleteAndTell } from "@/hooks/scanActions";
 import { useAutosave } from "@/hooks/useAutosave";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useOnce } from "@/hooks/useOnce";
@@ -18,6 +17,7 @@ import { useRereading } from "@/hooks/useRereading";
 import { useSavedScan } from "@/hooks/useSavedScan";
 import { dateAndTime, failureMessage } from "@/i18n/messages";
 import { onScanChange } from "@/services/saved/changes";
+import { agreeToDelete, deleteAndTell } from "@/stores/deleting";
 import type { ScanStore } from "@/stores/draft";
 import { ask } from "@/stores/feedback";
 import type { RouteProps } from "./routes";
@@ -93,17 +93,17 @@ function Editing({ store, onLeave, onReload }: Ways & { store: ScanStore }) {
 				status={
 					failure ? (
 						<View style={layout.stack}>
-							<Words tone="error">
+							<AppText tone="error">
 								{t("result.notSaved", { cause: failure })}
-							</Words>
+							</AppText>
 							<Chip label={t("action.retry")} onPress={saver.flush} />
 						</View>
 					) : (
-						<Words
+						<AppText
 							size="small"
 							tone="muted"
 							centred
-						>{`${dateAndTime(scan.createdAt)} · ${t(state === "saved" ? "result.saved" : "result.saving")}`}</Words>
+						>{`${dateAndTime(scan.createdAt)} · ${t(state === "saved" ? "result.saved" : "result.saving")}`}</AppText>
 					)
 				}
 				actions={
@@ -143,11 +143,11 @@ function Loading({ id, ...ways }: Ways & { id: string }) {
 	return (
 		<Frame title={t("action.saved")}>
 			{loaded ? (
-				<Placard icon={CircleAlert} title={t(`detail.${loaded}`)}>
+				<EmptyState icon={CircleAlert} title={t(`detail.${loaded}`)}>
 					{loaded === "failed" && (
 						<Pill label={t("action.retry")} onPress={() => ways.onReload(id)} />
 					)}
-				</Placard>
+				</EmptyState>
 			) : (
 				<Busy label={t("list.loading")} />
 			)}

@@ -3,13 +3,13 @@ import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { FoundScans } from "@/components/saved/FoundScans";
 import { KindFilter } from "@/components/saved/KindFilter";
+import { AlertText } from "@/components/ui/AppText";
 import { Pill } from "@/components/ui/buttons";
+import { Busy, EmptyState } from "@/components/ui/EmptyState";
 import { Field } from "@/components/ui/Field";
 import { Frame } from "@/components/ui/Frame";
 import { Bookmark, CircleAlert } from "@/components/ui/icons";
 import { layout } from "@/components/ui/layout";
-import { Busy, Placard } from "@/components/ui/Placard";
-import { Alarm } from "@/components/ui/Words";
 import { t } from "@/config/i18n";
 import { RADIUS, space } from "@/constants/theme";
 import type { ScanKind } from "@/domain/scan";
@@ -26,9 +26,9 @@ function Problems() {
 		const count = problems.filter((each) => each === problem).length;
 		return (
 			count > 0 && (
-				<Alarm key={problem} size="small">
+				<AlertText key={problem} size="small">
 					{t(`list.${problem}`, { count })}
-				</Alarm>
+				</AlertText>
 			)
 		);
 	});
@@ -50,12 +50,12 @@ export function SavedList({ navigation }: RouteProps<"SavedList">) {
 				<Problems />
 				{status === "loading" && <Busy label={t("list.loading")} />}
 				{status === "failed" && (
-					<Placard icon={CircleAlert} title={t("list.failed")}>
+					<EmptyState icon={CircleAlert} title={t("list.failed")}>
 						<Pill label={t("action.retry")} onPress={refreshSavedList} />
-					</Placard>
+					</EmptyState>
 				)}
 				{status === "ready" && (
-					<Placard
+					<EmptyState
 						icon={Bookmark}
 						title={t("list.empty")}
 						body={t("list.emptyHelp")}
@@ -64,7 +64,7 @@ export function SavedList({ navigation }: RouteProps<"SavedList">) {
 							label={t("list.start")}
 							onPress={() => navigation.popTo("Home")}
 						/>
-					</Placard>
+					</EmptyState>
 				)}
 			</Frame>
 		);

@@ -10,7 +10,7 @@ import { palette } from "@/constants/theme";
 import { bestEffort } from "@/services/bestEffort";
 import { resumePick } from "@/services/images/pickImage";
 import { saveParkedEdits, sweepFiles } from "@/services/saved/upkeep";
-import { shell } from "@/services/shell";
+import { system } from "@/services/system/system";
 import { useFeedback } from "@/stores/feedback";
 import { loadSettings } from "@/stores/settings";
 import { Capture } from "./Capture";
@@ -37,7 +37,7 @@ export function ScreenStack() {
 
 	useEffect(() => {
 		if (!awayFromHome) return;
-		return shell.catchBack(() => {
+		return system.catchBack(() => {
 			const { question } = useFeedback.getState();
 			if (question) question.answer(false);
 			else navigation.goBack();
@@ -46,7 +46,7 @@ export function ScreenStack() {
 
 	async function launch(): Promise<void> {
 		void bestEffort(loadSettings);
-		void bestEffort(shell.keepOffline);
+		void bestEffort(system.keepOffline);
 		await bestEffort(async () => {
 			const pick = await resumePick();
 			if (pick)

@@ -1,11 +1,11 @@
 import { View } from "react-native";
-import { expo } from "@/app.json";
+import { About } from "@/components/about/About";
+import { AppText } from "@/components/ui/AppText";
 import { Chip, Pill } from "@/components/ui/buttons";
 import { Frame } from "@/components/ui/Frame";
 import { Trash } from "@/components/ui/icons";
 import { layout } from "@/components/ui/layout";
 import { Toggle } from "@/components/ui/Toggle";
-import { Words } from "@/components/ui/Words";
 import { t } from "@/config/i18n";
 import { space } from "@/constants/theme";
 import { useOnce } from "@/hooks/useOnce";
@@ -51,16 +51,16 @@ export function Settings() {
 					value={keepImage}
 					onChange={(value) => change({ keepImage: value })}
 				/>
-				<Words size="small" tone="muted">
+				<AppText size="small" tone="muted">
 					{t("settings.keepImageHelp")}
-				</Words>
+				</AppText>
 			</View>
 			<View
 				role="group"
 				aria-label={t("settings.shareContent")}
 				style={section}
 			>
-				<Words>{t("settings.shareContent")}</Words>
+				<AppText>{t("settings.shareContent")}</AppText>
 				<View style={layout.wrap}>
 					<Chip
 						label={t("settings.textOnly")}
@@ -80,15 +80,7 @@ export function Settings() {
 				label={t("settings.clear")}
 				onPress={clear}
 			/>
-			<View style={layout.card}>
-				<Words role="heading" size="strong">
-					{t("settings.about")}
-				</Words>
-				<Words>{`${t("appName")} · ${t("settings.version", { version: expo.version })}`}</Words>
-				<Words tone="muted">{t("settings.stored")}</Words>
-				<Words tone="muted">{t("settings.mlKit")}</Words>
-				<Words tone="muted">{t("settings.limits")}</Words>
-			</View>
+			<About />
 		</Frame>
 	);
 }

@@ -6,8 +6,9 @@ import { Camera, Images, ScanLine } from "@/components/ui/icons";
 import { layout } from "@/components/ui/layout";
 import { Sheet } from "@/components/ui/Sheet";
 import { t } from "@/config/i18n";
+import { useGallery } from "@/hooks/useGallery";
 import { Recognizer } from "@/services/recognition/recognizer";
-import { type RouteProps, useGallery } from "./routes";
+import type { RouteProps } from "./routes";
 
 export function SourcePicker({
 	navigation,

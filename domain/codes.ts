@@ -2,7 +2,7 @@ import { valueTypeOf } from "./codeValues";
 import type { CodeFinding } from "./findings";
 import { boxWithin, type Size } from "./geometry";
 import { type CodeItem, type CodeResult, LENGTH_LIMITS } from "./scan";
-import { isBlank, type Reading, readWithin } from "./typedInput";
+import { isBlank, type Parsed, readWithin } from "./typedInput";
 
 /** Top to bottom, and left to right for codes that stand side by side. */
 function inReadingOrder(findings: CodeFinding[]): CodeFinding[] {
@@ -46,7 +46,7 @@ export function codeResultOf(
 	return { codes, mayHaveMore: findings.length >= engineLimit };
 }
 
-export function readCodeValue(code: CodeItem, typed: string): Reading<string> {
+export function readCodeValue(code: CodeItem, typed: string): Parsed<string> {
 	if (isBlank(typed) && !code.binary) return { refusal: { reason: "blank" } };
 	return readWithin(typed, LENGTH_LIMITS.code, code.originalValue);
 }

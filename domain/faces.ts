@@ -2,7 +2,7 @@ import type { FaceFinding } from "./findings";
 import { boxWithin, clamp, type Size } from "./geometry";
 import { wholePercent } from "./percent";
 import type { FaceItem, FaceResult } from "./scan";
-import { type Reading, readNumber } from "./typedInput";
+import { type Parsed, readNumber } from "./typedInput";
 
 const PROBABILITY = {
 	unit: "%",
@@ -78,7 +78,7 @@ export function writeMeasure(
 export function readMeasure(
 	measure: FaceMeasure,
 	typed: string,
-): Reading<number | null> {
+): Parsed<number | null> {
 	const { low, high, unit, scale } = FACE_MEASURES[measure];
 	const reading = readNumber(typed, low, high, unit);
 	return typeof reading.value === "number"

@@ -1,13 +1,7 @@
 import type { LabelFinding } from "./findings";
 import { wholePercent } from "./percent";
 import { type LabelItem, type LabelResult, LENGTH_LIMITS } from "./scan";
-import {
-	fold,
-	isBlank,
-	type Reading,
-	readName,
-	tidySpaces,
-} from "./typedInput";
+import { fold, isBlank, type Parsed, readName, tidySpaces } from "./typedInput";
 
 export const CONFIDENCE_FLOOR = 0.5;
 const MOST_RECOGNIZED = 20;
@@ -87,7 +81,7 @@ export function readLabelName(
 	labels: LabelItem[],
 	typed: string,
 	ownId?: string,
-): Reading<string> {
+): Parsed<string> {
 	const reading = readName(typed, LENGTH_LIMITS.label);
 	const taken = reading.refusal
 		? undefined
@@ -150,7 +144,7 @@ export type Addition = {
 	result: LabelResult;
 	/** The names that were refused, to be left in the field. */
 	leftOver: string;
-	refusal: Reading<string>["refusal"];
+	refusal: Parsed<string>["refusal"];
 };
 
 /** Adds each of the comma-separated names that can be added. */

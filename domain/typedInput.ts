@@ -7,7 +7,7 @@ export type Refusal =
 	| { reason: "notInRange"; low: number; high: number };
 
 /** What typed text means, or why it is refused. */
-export type Reading<Value> =
+export type Parsed<Value> =
 	| { value: Value; refusal?: undefined }
 	| { value?: undefined; refusal: Refusal };
 
@@ -45,7 +45,7 @@ export function readWithin(
 	typed: string,
 	limit: number,
 	current = "",
-): Reading<string> {
+): Parsed<string> {
 	const allowed = Math.max(limit, current.length);
 	// An emoji is two code units but one character to the person counting.
 	const fits =
@@ -54,13 +54,13 @@ export function readWithin(
 	return fits ? { value: typed } : { refusal: { reason: "tooLong", limit } };
 }
 
-export function readName(typed: string, limit: number): Reading<string> {
+export function readName(typed: string, limit: number): Parsed<string> {
 	return isBlank(typed)
 		? { refusal: { reason: "blank" } }
 		: readWithin(tidySpaces(typed), limit);
 }
 
-export function readTitle(typed: string): Reading<string> {
+export function readTitle(typed: string): Parsed<string> {
 	return readName(typed, LENGTH_LIMITS.title);
 }
 
@@ -70,7 +70,7 @@ export function readNumber(
 	low: number,
 	high: number,
 	unit: "%" | "°",
-): Reading<number | null> {
+): Parsed<number | null> {
 	const plain = typed
 		.normalize("NFKC")
 		.trim()

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
-import { shell } from "@/services/shell";
+import { system } from "@/services/system/system";
 
 /** While `guarded`, every way out waits for `mayLeave`. The returned function lifts the guard for good. */
 export function useLeaveGuard(
@@ -12,7 +12,10 @@ export function useLeaveGuard(
 	usePreventRemove(guarded, async ({ data }) => {
 		if (lifted.current || (await mayLeave())) navigation.dispatch(data.action);
 	});
-	useEffect(() => (guarded ? shell.warnBeforeClosing() : undefined), [guarded]);
+	useEffect(
+		() => (guarded ? system.warnBeforeClosing() : undefined),
+		[guarded],
+	);
 	return () => {
 		lifted.current = true;
 	};

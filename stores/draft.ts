@@ -5,7 +5,7 @@ import { draftOf, type NewDraft, type OpenScan } from "@/domain/openScan";
 import type { ScanKind } from "@/domain/scan";
 import { dateAndTime } from "@/i18n/messages";
 import { temporaryImages } from "@/services/images/temporaryImages";
-import { shell } from "@/services/shell";
+import { system } from "@/services/system/system";
 
 export type ScanStore = StoreApi<OpenScan>;
 
@@ -36,5 +36,5 @@ export function openDraft(recognized: NewDraft<ScanKind>): void {
 	draft = createStore<OpenScan>(() =>
 		draftOf(recognized, { id: randomUUID(), title, now }),
 	);
-	shell.announceUnseen(t("processing.done"));
+	system.announceUnseen(t("processing.done"));
 }

@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { shell } from "@/services/shell";
+import { system } from "@/services/system/system";
 
 export type Question = {
 	title: string;
@@ -25,7 +25,7 @@ let noticeTimer: ReturnType<typeof setTimeout> | undefined;
 
 export function notify(notice: string): void {
 	useFeedback.setState({ notice });
-	shell.announce(notice);
+	system.announce(notice);
 	clearTimeout(noticeTimer);
 	noticeTimer = setTimeout(
 		() => useFeedback.setState({ notice: null }),

@@ -8,7 +8,9 @@ import type { CameraSession } from "@/hooks/useCamera";
 import { cameraPermission } from "@/services/camera/cameraPermission";
 import type { Facing } from "@/services/camera/types";
 import { Viewfinder } from "@/services/camera/Viewfinder";
+import { AlertText } from "../ui/AppText";
 import { Pill, RoundAction } from "../ui/buttons";
+import { EmptyState } from "../ui/EmptyState";
 import { Frame } from "../ui/Frame";
 import {
 	ArrowLeft,
@@ -20,8 +22,6 @@ import {
 	ZapOff,
 } from "../ui/icons";
 import { layout } from "../ui/layout";
-import { Placard } from "../ui/Placard";
-import { Alarm } from "../ui/Words";
 
 type CameraStageProps = {
 	camera: CameraSession;
@@ -51,28 +51,28 @@ function CameraTrouble({
 	return (
 		<Frame title={title}>
 			{camera.access === "granted" ? (
-				<Placard icon={CircleAlert} title={t("failure.scanFailed")}>
+				<EmptyState icon={CircleAlert} title={t("failure.scanFailed")}>
 					<Pill label={t("action.retry")} onPress={camera.retry} />
 					{gallery}
-				</Placard>
+				</EmptyState>
 			) : camera.access === "absent" ? (
-				<Placard
+				<EmptyState
 					icon={CameraOff}
 					title={t("camera.absentTitle")}
 					body={t("camera.absent")}
 				>
 					{gallery}
-				</Placard>
+				</EmptyState>
 			) : (
-				<Placard
+				<EmptyState
 					icon={CameraOff}
 					title={t("camera.deniedTitle")}
 					body={t("camera.denied")}
 				>
 					{explaining && (
-						<Alarm tone="text" centred>
+						<AlertText tone="text" centred>
 							{t("camera.siteSettings")}
-						</Alarm>
+						</AlertText>
 					)}
 					<Pill
 						label={t("action.settings")}
@@ -81,7 +81,7 @@ function CameraTrouble({
 						}
 					/>
 					{gallery}
-				</Placard>
+				</EmptyState>
 			)}
 		</Frame>
 	);

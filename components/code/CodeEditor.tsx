@@ -8,10 +8,10 @@ import { openLink } from "@/services/sharing/openLink";
 import { ask, notify } from "@/stores/feedback";
 import { CheckedField } from "../scan/CheckedField";
 import type { EditorProps } from "../scan/editing";
+import { AppText } from "../ui/AppText";
 import { Chip } from "../ui/buttons";
 import { ExternalLink, Phone } from "../ui/icons";
 import { layout } from "../ui/layout";
-import { Words } from "../ui/Words";
 
 const LINK_ACTIONS = [
 	{ name: "open", icon: ExternalLink, linkOf: webLink },
@@ -43,11 +43,11 @@ export function CodeEditor({ result, edit }: EditorProps<"code">) {
 					style={[layout.stack, layout.hairline, { paddingBottom: space.m }]}
 				>
 					<View style={layout.wrap}>
-						<Words tone="muted">{position + 1}</Words>
-						<Words size="strong">{t(`code.format.${code.format}`)}</Words>
-						<Words tone="muted" style={{ flexGrow: 1 }}>
+						<AppText tone="muted">{position + 1}</AppText>
+						<AppText size="strong">{t(`code.format.${code.format}`)}</AppText>
+						<AppText tone="muted" style={{ flexGrow: 1 }}>
 							{t(`code.type.${code.valueType}`)}
-						</Words>
+						</AppText>
 						{LINK_ACTIONS.map(({ name, icon, linkOf }) => {
 							const link = linkOf(code.rawValue);
 							return (
@@ -63,16 +63,16 @@ export function CodeEditor({ result, edit }: EditorProps<"code">) {
 						})}
 					</View>
 					{code.binary && (
-						<Words size="small" tone="muted">
+						<AppText size="small" tone="muted">
 							{t("code.binary")}
-						</Words>
+						</AppText>
 					)}
 					{code.rawValue.length > LENGTH_LIMITS.code && (
-						<Words size="small" tone="muted">
+						<AppText size="small" tone="muted">
 							{t("code.long", {
 								limit: LENGTH_LIMITS.code.toLocaleString("en"),
 							})}
-						</Words>
+						</AppText>
 					)}
 					<CheckedField
 						multiline
@@ -86,7 +86,7 @@ export function CodeEditor({ result, edit }: EditorProps<"code">) {
 					/>
 				</View>
 			))}
-			{result.mayHaveMore && <Words tone="muted">{t("code.more")}</Words>}
+			{result.mayHaveMore && <AppText tone="muted">{t("code.more")}</AppText>}
 		</>
 	);
 }

@@ -15,9 +15,9 @@ import { type FaceItem, LENGTH_LIMITS } from "@/domain/scan";
 import { readWithin } from "@/domain/typedInput";
 import { CheckedField } from "../scan/CheckedField";
 import type { EditorProps } from "../scan/editing";
+import { AppText } from "../ui/AppText";
 import { layout } from "../ui/layout";
 import { Toggle } from "../ui/Toggle";
-import { Words } from "../ui/Words";
 
 type FaceCardProps = Pick<EditorProps<"face">, "edit"> & {
 	face: FaceItem;
@@ -29,13 +29,13 @@ function FaceCard({ face, edit, onFocus }: FaceCardProps) {
 	return (
 		<View style={layout.card}>
 			<View style={layout.row}>
-				<Words size="strong" style={layout.fill}>
+				<AppText size="strong" style={layout.fill}>
 					{t("face.title", { index })}
-				</Words>
+				</AppText>
 				{isSmiling(face) && (
-					<Words size="small" style={styles.badge}>
+					<AppText size="small" style={styles.badge}>
 						{t("face.smiling")}
-					</Words>
+					</AppText>
 				)}
 			</View>
 			<View style={[layout.wrap, { alignItems: "flex-start" }]}>
@@ -97,7 +97,7 @@ export function FaceEditor({ result: { faces }, edit }: EditorProps<"face">) {
 					setWorkedOn(undefined);
 				}}
 			/>
-			{shown.length === 0 && <Words tone="muted">{t("face.nobody")}</Words>}
+			{shown.length === 0 && <AppText tone="muted">{t("face.nobody")}</AppText>}
 			{shown.map((face) => (
 				<FaceCard
 					key={face.id}

@@ -3,10 +3,10 @@ import { t } from "@/config/i18n";
 import { accents } from "@/constants/theme";
 import { CONFIDENCE_FLOOR } from "@/domain/labels";
 import { wholePercent } from "@/domain/percent";
+import { AppText } from "../ui/AppText";
 import { Chip } from "../ui/buttons";
 import { layout } from "../ui/layout";
 import { PercentSlider } from "../ui/PercentSlider";
-import { Words } from "../ui/Words";
 
 export function ConfidenceFilter({
 	minimum,
@@ -21,10 +21,10 @@ export function ConfidenceFilter({
 	return (
 		<View style={[layout.card, { gap: 0, paddingBottom: 4 }]}>
 			<View aria-hidden style={layout.row}>
-				<Words style={layout.fill}>{t("label.minimum")}</Words>
-				<Words size="strong" style={{ color: accents.label }}>
+				<AppText style={layout.fill}>{t("label.minimum")}</AppText>
+				<AppText size="strong" style={{ color: accents.label }}>
 					{percent}%
-				</Words>
+				</AppText>
 			</View>
 			<PercentSlider
 				label={t("label.minimum")}
@@ -39,11 +39,11 @@ export function ConfidenceFilter({
 					{ minHeight: 44, justifyContent: "space-between" },
 				]}
 			>
-				<Words aria-live="polite" tone="muted">
+				<AppText aria-live="polite" tone="muted">
 					{hidden > 0
 						? t("label.hidden", { count: hidden })
 						: t("label.allShown")}
-				</Words>
+				</AppText>
 				{hidden > 0 && (
 					<Chip
 						label={t("label.showAll")}

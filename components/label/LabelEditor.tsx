@@ -11,14 +11,14 @@ import {
 	undeleteLabel,
 } from "@/domain/labels";
 import type { LabelItem } from "@/domain/scan";
-import { shell } from "@/services/shell";
+import { system } from "@/services/system/system";
 import { notify } from "@/stores/feedback";
 import { CheckedField } from "../scan/CheckedField";
 import type { EditorProps } from "../scan/editing";
+import { AppText } from "../ui/AppText";
 import { Chip } from "../ui/buttons";
 import { Undo2 } from "../ui/icons";
 import { layout } from "../ui/layout";
-import { Words } from "../ui/Words";
 import { ConfidenceFilter } from "./ConfidenceFilter";
 import { LabelRow } from "./LabelRow";
 import { NewLabel } from "./NewLabel";
@@ -41,7 +41,7 @@ export function LabelEditor({ result, edit }: EditorProps<"label">) {
 			edit((old) => deleteLabel(old, label.id));
 			stopRenaming(label.id);
 			setDeleted((labels) => [...labels, label]);
-			shell.announce(t("label.deleted"));
+			system.announce(t("label.deleted"));
 		},
 		[edit, stopRenaming],
 	);
@@ -98,9 +98,9 @@ export function LabelEditor({ result, edit }: EditorProps<"label">) {
 				key="undo"
 				style={[layout.row, layout.hairline, { minHeight: TARGET + space.m }]}
 			>
-				<Words role="status" tone="muted" style={layout.fill}>
+				<AppText role="status" tone="muted" style={layout.fill}>
 					{t("label.deleted")}
-				</Words>
+				</AppText>
 				<Chip
 					icon={Undo2}
 					label={t("action.undo")}

@@ -4,10 +4,10 @@ import { t } from "@/config/i18n";
 import { accents, palette, space } from "@/constants/theme";
 import { wholePercent } from "@/domain/percent";
 import type { LabelItem } from "@/domain/scan";
+import { AppText } from "../ui/AppText";
 import { RoundAction, Tappable } from "../ui/buttons";
 import { Pencil, Undo2, X } from "../ui/icons";
 import { layout } from "../ui/layout";
-import { Words } from "../ui/Words";
 
 type LabelRowProps = {
 	label: LabelItem;
@@ -38,14 +38,14 @@ export const LabelRow = memo(function LabelRow({
 						onPress={() => onRename(id)}
 						style={[layout.row, styles.name]}
 					>
-						<Words size="strong">{name}</Words>
+						<AppText size="strong">{name}</AppText>
 						<Pencil size={14} color={palette.muted} />
 					</Tappable>
 				)}
 				{confidence === null ? (
-					<Words size="small" tone="muted">
+					<AppText size="small" tone="muted">
 						{t("label.byHand")}
-					</Words>
+					</AppText>
 				) : (
 					<View style={layout.row}>
 						<View style={styles.track}>
@@ -53,15 +53,15 @@ export const LabelRow = memo(function LabelRow({
 								style={[styles.bar, { width: `${wholePercent(confidence)}%` }]}
 							/>
 						</View>
-						<Words size="small" tone="muted" style={styles.percent}>
+						<AppText size="small" tone="muted" style={styles.percent}>
 							{wholePercent(confidence)}%
-						</Words>
+						</AppText>
 					</View>
 				)}
 				{was && (
-					<Words size="small" tone="muted">
+					<AppText size="small" tone="muted">
 						{t("label.was", { name: was })}
-					</Words>
+					</AppText>
 				)}
 			</View>
 			{was && (

@@ -10,14 +10,14 @@ import {
 } from "@/domain/labelSuggestions";
 import { addLabels } from "@/domain/labels";
 import { fold, isBlank } from "@/domain/typedInput";
-import { shell } from "@/services/shell";
+import { system } from "@/services/system/system";
 import { refreshSavedList, useSavedList } from "@/stores/savedList";
 import { type EditorProps, useScanStore } from "../scan/editing";
+import { AppText } from "../ui/AppText";
 import { Chip, RoundAction } from "../ui/buttons";
 import { Field } from "../ui/Field";
 import { Plus } from "../ui/icons";
 import { layout } from "../ui/layout";
-import { Words } from "../ui/Words";
 
 export function NewLabel({ result, edit }: EditorProps<"label">) {
 	const store = useScanStore();
@@ -43,14 +43,14 @@ export function NewLabel({ result, edit }: EditorProps<"label">) {
 		setTriedBlank(isBlank(names));
 		if (addition.result === result) return;
 		edit(() => addition.result);
-		shell.announce(t("label.added"));
+		system.announce(t("label.added"));
 	}
 
 	return (
 		<View style={layout.stack}>
-			<Words aria-hidden size="small" tone="muted">
+			<AppText aria-hidden size="small" tone="muted">
 				{t("label.field")}
-			</Words>
+			</AppText>
 			<View style={[layout.row, { alignItems: "flex-start" }]}>
 				<Field
 					label={t("label.field")}
@@ -77,9 +77,9 @@ export function NewLabel({ result, edit }: EditorProps<"label">) {
 				/>
 			</View>
 			{suggestions.length > 0 && (
-				<Words size="small" tone="muted">
+				<AppText size="small" tone="muted">
 					{t("label.suggestions")}
-				</Words>
+				</AppText>
 			)}
 			<View style={layout.wrap}>
 				{suggestions.map((name) => (

@@ -5,14 +5,14 @@ import { space } from "@/constants/theme";
 import { findScans } from "@/domain/records";
 import type { ScanKind } from "@/domain/scan";
 import { useSavedList } from "@/stores/savedList";
+import { EmptyState } from "../ui/EmptyState";
 import { Search } from "../ui/icons";
-import { Placard } from "../ui/Placard";
 import { SavedRow } from "./SavedRow";
 
 function NoMatch() {
 	return (
 		<View style={{ paddingHorizontal: space.l }}>
-			<Placard
+			<EmptyState
 				icon={Search}
 				title={t("list.noMatch")}
 				body={t("list.noMatchHelp")}

@@ -3,15 +3,15 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { t } from "@/config/i18n";
 import { accents, palette, space } from "@/constants/theme";
 import type { ScanSummary } from "@/domain/records";
-import { agreeToDelete, deleteAndTell } from "@/hooks/scanActions";
 import { useOnce } from "@/hooks/useOnce";
 import { dateAndTime } from "@/i18n/messages";
+import { agreeToDelete, deleteAndTell } from "@/stores/deleting";
 import { KIND_VIEWS } from "../scan/kindViews";
+import { AppText } from "../ui/AppText";
 import { RoundAction } from "../ui/buttons";
-import { Glyph } from "../ui/Glyph";
 import { Trash } from "../ui/icons";
+import { LineIcon } from "../ui/LineIcon";
 import { layout } from "../ui/layout";
-import { Words } from "../ui/Words";
 import { SwipeToDelete } from "./SwipeToDelete";
 import { Thumbnail } from "./Thumbnail";
 
@@ -50,24 +50,24 @@ export const SavedRow = memo(function SavedRow({
 				>
 					<Thumbnail scan={scan} />
 					<View style={layout.fill}>
-						<Words size="strong" numberOfLines={1}>
+						<AppText size="strong" numberOfLines={1}>
 							{scan.title}
-						</Words>
+						</AppText>
 						{scan.preview !== "" && (
-							<Words tone="muted" numberOfLines={1}>
+							<AppText tone="muted" numberOfLines={1}>
 								{scan.preview}
-							</Words>
+							</AppText>
 						)}
 						<View style={[layout.row, styles.footer]}>
-							<Glyph
+							<LineIcon
 								icon={KIND_VIEWS[scan.kind].icon}
 								size={14}
 								color={accents[scan.kind]}
 							/>
-							<Words
+							<AppText
 								size="small"
 								tone="muted"
-							>{`${t(`kind.${scan.kind}`)} · ${dateAndTime(scan.createdAt)}`}</Words>
+							>{`${t(`kind.${scan.kind}`)} · ${dateAndTime(scan.createdAt)}`}</AppText>
 						</View>
 					</View>
 				</Pressable>

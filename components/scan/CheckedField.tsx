@@ -1,5 +1,5 @@
 import { useEffect, useId, useRef, useState } from "react";
-import type { Reading, Refusal } from "@/domain/typedInput";
+import type { Parsed, Refusal } from "@/domain/typedInput";
 import { Field, type FieldProps } from "../ui/Field";
 import { useScanStore } from "./editing";
 
@@ -8,7 +8,7 @@ const BURST_MS = 1000;
 type CheckedFieldProps<Value> = Omit<FieldProps, "value" | "onBlur"> & {
 	value: Value;
 	write?(value: Value): string;
-	read(typed: string): Reading<Value>;
+	read(typed: string): Parsed<Value>;
 	onValue(value: Value): void;
 	/** For a short value whose first letters mean nothing: typing 150 must not leave 15 behind. */
 	whole?: boolean;

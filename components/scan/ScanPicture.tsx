@@ -13,9 +13,9 @@ import { accents, COLUMN_WIDTH, palette, space } from "@/constants/theme";
 import type { Box } from "@/domain/geometry";
 import { isStrip } from "@/domain/images";
 import type { Scan, ScanKind } from "@/domain/scan";
-import { copyText } from "@/hooks/scanActions";
 import { useSideways } from "@/hooks/useSideways";
-import { Words } from "../ui/Words";
+import { copyText } from "@/stores/sharing";
+import { AppText } from "../ui/AppText";
 import { BoxOverlay } from "./BoxOverlay";
 import { KIND_VIEWS } from "./kindViews";
 import { Photo } from "./Photo";
@@ -96,9 +96,9 @@ export function ScanPicture<Kind extends ScanKind>({
 				</Pressable>
 			</ScrollView>
 			{textAt && marks.length > 0 && (
-				<Words size="small" tone="muted" centred style={styles.hint}>
+				<AppText size="small" tone="muted" centred style={styles.hint}>
 					{t("text.tapHint")}
-				</Words>
+				</AppText>
 			)}
 		</View>
 	);

@@ -11,20 +11,20 @@ import {
 	settle,
 } from "@/domain/openScan";
 import type { ScanKind } from "@/domain/scan";
-import { copyText, shareScan } from "@/hooks/scanActions";
 import { useOnce } from "@/hooks/useOnce";
 import type { Rereading } from "@/hooks/useRereading";
 import { useSideways } from "@/hooks/useSideways";
 import type { ScanStore } from "@/stores/draft";
 import { ask, notify } from "@/stores/feedback";
 import { useSettings } from "@/stores/settings";
+import { copyText, shareScan } from "@/stores/sharing";
+import { AlertText, AppText } from "../ui/AppText";
 import { BarAction, Chip } from "../ui/buttons";
+import { Busy } from "../ui/EmptyState";
 import { Frame } from "../ui/Frame";
 import { Copy, ImageOff, Share2, Undo2 } from "../ui/icons";
 import { layout } from "../ui/layout";
-import { Busy } from "../ui/Placard";
 import { Toggle } from "../ui/Toggle";
-import { Alarm, Words } from "../ui/Words";
 import { type EditorProps, editResult, ScanStoreContext } from "./editing";
 import { KIND_VIEWS } from "./kindViews";
 import { ScanPicture, SIDE_PICTURE_WIDTH } from "./ScanPicture";
@@ -69,7 +69,7 @@ function Findings<Kind extends ScanKind>({
 			{Tools && <Tools result={result} edit={edit} rotate={rotate} />}
 			{KIND_RULES[kind].isEmpty(result) &&
 				!hasEdits({ ...open, unadded: "" }) && (
-					<Alarm tone="muted">{t(`empty.${kindName}`)}</Alarm>
+					<AlertText tone="muted">{t(`empty.${kindName}`)}</AlertText>
 				)}
 			<Editor key={open.generation} result={result} edit={edit} />
 		</ScanStoreContext>
@@ -149,7 +149,7 @@ export function ScanView({
 				{!imageUri && scan.imagePath && (
 					<View style={[layout.card, layout.centre, sideways && styles.beside]}>
 						<ImageOff size={24} color={palette.muted} />
-						<Words tone="muted">{t("result.imageMissing")}</Words>
+						<AppText tone="muted">{t("result.imageMissing")}</AppText>
 					</View>
 				)}
 				<View style={[styles.parts, sideways && layout.fill]}>

@@ -3,12 +3,12 @@ import { useRef } from "react";
 import { type TextInput, View } from "react-native";
 import { t } from "@/config/i18n";
 import { readTitle } from "@/domain/typedInput";
+import { AlertText } from "../ui/AppText";
 import { Pill } from "../ui/buttons";
 import { FOCUSES_AT_ONCE } from "../ui/dialogFocus";
 import { Field } from "../ui/Field";
 import { layout } from "../ui/layout";
 import { Dialog } from "../ui/Panel";
-import { Alarm } from "../ui/Words";
 
 type Submit = (title: string) => Promise<void> | void;
 
@@ -63,7 +63,7 @@ export function TitleDialog({
 					/>
 				)}
 			</form.Field>
-			{failure && <Alarm>{failure}</Alarm>}
+			{failure && <AlertText>{failure}</AlertText>}
 			<View style={layout.wrap}>
 				<Pill
 					fill="dark"

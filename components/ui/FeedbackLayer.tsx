@@ -3,10 +3,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/config/i18n";
 import { palette, RADIUS, space } from "@/constants/theme";
 import { useFeedback } from "@/stores/feedback";
+import { AppText } from "./AppText";
 import { Pill } from "./buttons";
 import { layout } from "./layout";
 import { Dialog } from "./Panel";
-import { Words } from "./Words";
 
 /** The notice and the question that any part of the app may raise. */
 export function FeedbackLayer() {
@@ -21,15 +21,15 @@ export function FeedbackLayer() {
 			>
 				{notice && (
 					<View style={styles.notice}>
-						<Words centred style={{ color: palette.ground }}>
+						<AppText centred style={{ color: palette.ground }}>
 							{notice}
-						</Words>
+						</AppText>
 					</View>
 				)}
 			</View>
 			{question && (
 				<Dialog title={question.title} onDismiss={() => question.answer(false)}>
-					{question.body && <Words tone="muted">{question.body}</Words>}
+					{question.body && <AppText tone="muted">{question.body}</AppText>}
 					{question.quote && (
 						<ScrollView
 							nestedScrollEnabled
@@ -37,7 +37,7 @@ export function FeedbackLayer() {
 							style={styles.quote}
 							contentContainerStyle={{ padding: space.m }}
 						>
-							<Words>{question.quote}</Words>
+							<AppText>{question.quote}</AppText>
 						</ScrollView>
 					)}
 					<View style={layout.wrap}>

@@ -10,7 +10,7 @@ import {
 import { palette, space, TARGET, typeScale } from "@/constants/theme";
 import type { Refusal } from "@/domain/typedInput";
 import { refusalMessage } from "@/i18n/messages";
-import { Alarm, Words } from "./Words";
+import { AlertText, AppText } from "./AppText";
 
 export type FieldProps = TextInputProps & {
 	ref?: Ref<TextInput>;
@@ -29,14 +29,14 @@ export function Field({
 	...input
 }: FieldProps) {
 	const error = refusal && (
-		<Alarm size="small">{refusalMessage(refusal)}</Alarm>
+		<AlertText size="small">{refusalMessage(refusal)}</AlertText>
 	);
 	return (
 		<View style={[styles.frame, frameStyle]}>
 			{caption && (
-				<Words aria-hidden size="small" tone="muted">
+				<AppText aria-hidden size="small" tone="muted">
 					{caption}
-				</Words>
+				</AppText>
 			)}
 			{/* The foot of a tall field may be off the screen. */}
 			{input.multiline && error}

@@ -11,10 +11,10 @@ import {
 } from "react-native-safe-area-context";
 import { t } from "@/config/i18n";
 import { palette, space, TARGET } from "@/constants/theme";
+import { AppText } from "./AppText";
 import { RoundAction } from "./buttons";
 import { ArrowLeft } from "./icons";
 import { layout } from "./layout";
-import { Words } from "./Words";
 
 type FrameProps = {
 	/** Without a title there is no header. */
@@ -47,7 +47,7 @@ export function Frame({
 							label={t("action.back")}
 							onPress={navigation.goBack}
 						/>
-						<Words
+						<AppText
 							role="heading"
 							size={title.length > 14 ? "strong" : "title"}
 							centred
@@ -55,7 +55,7 @@ export function Frame({
 							style={layout.fill}
 						>
 							{title}
-						</Words>
+						</AppText>
 						{action ?? <View style={{ width: TARGET }} />}
 					</View>
 				)}

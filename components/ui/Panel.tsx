@@ -4,8 +4,8 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette, RADIUS, space } from "@/constants/theme";
+import { AppText } from "./AppText";
 import { layout } from "./layout";
-import { Words } from "./Words";
 
 export type PanelProps = {
 	title: string;
@@ -38,9 +38,9 @@ export function PanelBody({ title, onDismiss, children }: PanelProps) {
 						{ paddingBottom: bottom + space.l },
 					]}
 				>
-					<Words role="heading" size="title">
+					<AppText role="heading" size="title">
 						{title}
-					</Words>
+					</AppText>
 					{children}
 				</ScrollView>
 			</Animated.View>

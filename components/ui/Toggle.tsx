@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet, View } from "react-native";
 import { palette, TARGET } from "@/constants/theme";
+import { AppText } from "./AppText";
 import { layout } from "./layout";
 import { pressOnSpace } from "./pressOnSpace";
-import { Words } from "./Words";
 
 export function Toggle({
 	label,
@@ -26,7 +26,7 @@ export function Toggle({
 				{ minHeight: TARGET, opacity: pressed ? 0.7 : 1 },
 			]}
 		>
-			<Words style={layout.fill}>{label}</Words>
+			<AppText style={layout.fill}>{label}</AppText>
 			<View style={[styles.track, value && styles.on]}>
 				<View style={styles.thumb} />
 			</View>

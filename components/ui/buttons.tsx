@@ -8,9 +8,9 @@ import {
 } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { palette, RADIUS, space, TARGET } from "@/constants/theme";
-import { Glyph } from "./Glyph";
+import { AppText } from "./AppText";
 import type { LucideIcon } from "./icons";
-import { Words } from "./Words";
+import { LineIcon } from "./LineIcon";
 
 type Common = {
 	label: string;
@@ -77,11 +77,11 @@ export function Pill({
 			{busy ? (
 				<ActivityIndicator aria-hidden color={palette.text} />
 			) : (
-				icon && <Glyph icon={icon} size={20} color={palette.text} />
+				icon && <LineIcon icon={icon} size={20} color={palette.text} />
 			)}
-			<Words size="strong" centred>
+			<AppText size="strong" centred>
 				{rest.label}
-			</Words>
+			</AppText>
 		</Tappable>
 	);
 }
@@ -102,8 +102,8 @@ export function Chip({
 				style,
 			]}
 		>
-			{icon && <Glyph icon={icon} size={18} color={palette.text} />}
-			<Words>{caption ?? rest.label}</Words>
+			{icon && <LineIcon icon={icon} size={18} color={palette.text} />}
+			<AppText>{caption ?? rest.label}</AppText>
 		</Tappable>
 	);
 }
@@ -119,7 +119,7 @@ export function RoundAction({
 			{...rest}
 			style={[styles.round, style, rest.selected && styles.selected]}
 		>
-			<Glyph icon={icon} size={24} color={color} />
+			<LineIcon icon={icon} size={24} color={color} />
 		</Tappable>
 	);
 }
@@ -127,8 +127,8 @@ export function RoundAction({
 export function BarAction({ icon, ...rest }: Common & { icon: LucideIcon }) {
 	return (
 		<Tappable {...rest} style={styles.barAction}>
-			<Glyph icon={icon} size={24} color={palette.text} />
-			<Words size="small">{rest.label}</Words>
+			<LineIcon icon={icon} size={24} color={palette.text} />
+			<AppText size="small">{rest.label}</AppText>
 		</Tappable>
 	);
 }

@@ -8,7 +8,7 @@ import { bestEffort } from "../bestEffort";
 import { flattenToBitmapFile } from "./bitmapFile";
 import { type Drawable, saveRedrawn, withBitmap } from "./manipulator";
 import { temporaryImages } from "./temporaryImages";
-import type { Pixels, Redrawing } from "./types";
+import type { ImageProcessor, Redrawing } from "./types";
 
 // The manipulator decodes at full size, four bytes a pixel.
 const MOST_PIXELS_DECODED_WHOLE = 25e6;
@@ -65,7 +65,7 @@ function decodeWhole(source: Drawable, longSide: number): Promise<Picture> {
 	return withBitmap(source, { longSide }, saveOpaque);
 }
 
-export const pixels: Pixels = {
+export const pixels: ImageProcessor = {
 	async decode({ uri, width, height }, longSide) {
 		try {
 			return await (width * height > MOST_PIXELS_DECODED_WHOLE

@@ -3,7 +3,7 @@ import { type Picture, RECOGNIZER_SIDE } from "@/domain/images";
 import { workerClient } from "../workerClient.web";
 import type { Encoded, PixelsApi } from "./pixels.worker.web";
 import { addressOf, blobAt } from "./temporaryImages.web";
-import type { Pixels } from "./types";
+import type { ImageProcessor } from "./types";
 
 const worker = workerClient<PixelsApi>("pixels");
 
@@ -28,7 +28,7 @@ export function shrunkBitmap(
 	return worker.call((api) => api.shrink(image, longSide));
 }
 
-export const pixels: Pixels = {
+export const pixels: ImageProcessor = {
 	async decode({ uri }, longSide) {
 		const file = blobAt(uri);
 		const encoded = await worker.call((api) => api.decode(file, longSide));

@@ -7,7 +7,7 @@ export const JPEG_QUALITY = 0.92;
 export type Redrawing = { crop?: Box; longSide?: number; turn?: Turn };
 
 /** Every image made here is a temporary JPEG, upright and free of metadata. */
-export type Pixels = {
+export type ImageProcessor = {
 	/** Applies EXIF, shrinks, and puts a ground behind transparency. Null if it is no image. */
 	decode(source: SourceImage, longSide: number): Promise<Picture | null>;
 	redraw(uri: string, redrawing: Redrawing): Promise<Picture>;

@@ -1,16 +1,16 @@
-import { peers } from "./peers";
+import { crossTab } from "./crossTab";
 
 type Listener = (change: { id: string | null; elsewhere: boolean }) => void;
 
 const listeners = new Set<Listener>();
 
-peers.listen((id) => {
+crossTab.listen((id) => {
 	for (const listener of listeners) listener({ id, elsewhere: true });
 });
 
 /** The id is null when every scan changed. */
 export function announceChange(id: string | null): void {
-	peers.tell(id);
+	crossTab.broadcast(id);
 	for (const listener of listeners) listener({ id, elsewhere: false });
 }
 

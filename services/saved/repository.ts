@@ -4,9 +4,9 @@ import type { Scan } from "@/domain/scan";
 import { bestEffort } from "../bestEffort";
 import { temporaryImages } from "../images/temporaryImages";
 import { announceChange } from "./changes";
+import { crossTab } from "./crossTab";
 import { imageFiles } from "./imageFiles";
 import { forgetParkedEdit, parkedIds } from "./parkedEdits";
-import { peers } from "./peers";
 import { recordStore } from "./recordStore";
 import { removeImages, writeImage } from "./scanImages";
 import { RECORD, readScan, SEARCH, SUMMARY, writeIndex } from "./scanIndex";
@@ -36,7 +36,7 @@ async function commit(scan: Scan, newImageUri: string | null): Promise<Scan> {
 
 export function saveDraft(draft: Scan, imageUri: string | null): Promise<Scan> {
 	const now = new Date().toISOString();
-	return peers.exclusively(() =>
+	return crossTab.withLock(() =>
 		commit(
 			{ ...draft, status: "saved", createdAt: now, updatedAt: now },
 			imageUri,
@@ -68,7 +68,7 @@ export function saveEdit(
 	known: string[],
 	newImageUri: string | null = null,
 ): Promise<Scan> {
-	return peers.exclusively(async () => {
+	return crossTab.withLock(async () => {
 		const current = await readScan(scan.id);
 		if (typeof current === "string") return commitCopy(scan, newImageUri);
 		if (current.updatedAt === scan.updatedAt) return current;
@@ -79,7 +79,7 @@ export function saveEdit(
 }
 
 export async function loadScan(id: string): ReturnType<typeof readScan> {
-	const scan = await peers.exclusively(() => readScan(id));
+	const scan = await crossTab.withLock(() => readScan(id));
 	if (scan === "damaged") {
 		// Without its summary, Saved List reads the record itself and reports it.
 		await bestEffort(() => recordStore.write([[SUMMARY + id, null]]));
@@ -90,7 +90,7 @@ export async function loadScan(id: string): ReturnType<typeof readScan> {
 
 /** The record goes before the image, so a failure never leaves a scan without its image. */
 export function deleteScan(id: string): Promise<void> {
-	return peers.exclusively(async () => {
+	return crossTab.withLock(async () => {
 		await recordStore.write(
 			[SUMMARY, SEARCH, RECORD].map((prefix) => [prefix + id, null]),
 		);
@@ -105,7 +105,7 @@ export async function countScans(): Promise<number> {
 }
 
 export function clearScans(): Promise<void> {
-	return peers.exclusively(async () => {
+	return crossTab.withLock(async () => {
 		await recordStore.clear();
 		announceChange(null);
 		await Promise.all(parkedIds().map(forgetParkedEdit));

@@ -9,7 +9,7 @@ import {
 } from "@/domain/records";
 import type { Scan } from "@/domain/scan";
 import { bestEffort } from "../bestEffort";
-import { peers } from "./peers";
+import { crossTab } from "./crossTab";
 import { recordStore } from "./recordStore";
 
 // Beside each record lie its summary and search text, so that listing never parses whole scans.
@@ -45,7 +45,7 @@ export type Listing = {
 export function listScans(
 	onIndexed?: (summaries: ScanSummary[]) => void,
 ): Promise<Listing> {
-	return peers.exclusively(async () => {
+	return crossTab.withLock(async () => {
 		const indexed = new Map<string, ScanSummary>();
 		for (const stored of await recordStore.values(SUMMARY)) {
 			const summary = readSummary(stored);

@@ -27,10 +27,10 @@ export type ImageFiles = {
 /** The id of the scan that changed, or null when all of them did. */
 export type ChangeListener = (id: string | null) => void;
 
-/** Other running copies of the app that use the same store. */
-export type Peers = {
-	/** Runs once no other task of this copy or of a peer is running. */
-	exclusively<Result>(task: () => Promise<Result>): Promise<Result>;
-	tell: ChangeListener;
+/** The cross-tab lock and change messages, for browser tabs that share the store. */
+export type CrossTab = {
+	/** Runs once no other task in any tab is running. */
+	withLock<Result>(task: () => Promise<Result>): Promise<Result>;
+	broadcast: ChangeListener;
 	listen(listener: ChangeListener): void;
 };

@@ -1,8 +1,8 @@
 import { temporaryImages } from "../images/temporaryImages";
 import { preferences } from "../preferences";
+import { crossTab } from "./crossTab";
 import { imageFiles } from "./imageFiles";
 import { forgetParkedEdit, parkedEdit, parkedIds } from "./parkedEdits";
-import { peers } from "./peers";
 import { recordStore } from "./recordStore";
 import { saveEdit } from "./repository";
 import { ownerOf, removeImages, turnedOwners } from "./scanImages";
@@ -28,7 +28,7 @@ export async function sweepFiles(now = Date.now()): Promise<void> {
 	temporaryImages.sweep(now - DAY_MS);
 	// Listing thousands of images stalls a phone, and a file takes a day to qualify anyway.
 	if (Math.abs(now - (preferences().getNumber(SWEPT_AT) ?? 0)) < DAY_MS) return;
-	await peers.exclusively(async () => {
+	await crossTab.withLock(async () => {
 		const claimed = new Set(await recordStore.ids(RECORD));
 		const names = await imageFiles.names();
 		for (const name of names) {

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { palette, space } from "@/constants/theme";
+import { AlertText, AppText } from "./AppText";
 import type { LucideIcon } from "./icons";
 import { layout } from "./layout";
-import { Alarm, Words } from "./Words";
 
 /** An empty or failed state, with what to do next. */
-export function Placard({
+export function EmptyState({
 	icon: Icon,
 	title,
 	body,
@@ -18,17 +18,17 @@ export function Placard({
 	children?: ReactNode;
 }) {
 	return (
-		<View style={styles.placard}>
+		<View style={styles.container}>
 			<View style={[layout.centre, styles.disc]}>
 				<Icon size={32} color={palette.muted} />
 			</View>
-			<Alarm size="title" tone="text" centred>
+			<AlertText size="title" tone="text" centred>
 				{title}
-			</Alarm>
+			</AlertText>
 			{body && (
-				<Words tone="muted" centred>
+				<AppText tone="muted" centred>
 					{body}
-				</Words>
+				</AppText>
 			)}
 			<View style={layout.stack}>{children}</View>
 		</View>
@@ -47,13 +47,13 @@ export function Busy({ label }: { label: string }) {
 			]}
 		>
 			<ActivityIndicator aria-label={label} size="large" color={palette.text} />
-			<Words aria-live="polite">{label}</Words>
+			<AppText aria-live="polite">{label}</AppText>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	placard: {
+	container: {
 		flexGrow: 1,
 		justifyContent: "center",
 		gap: space.m,

@@ -2,7 +2,7 @@ import { memo } from "react";
 import type { LucideIcon } from "./icons";
 
 /** An icon is a tree of SVG components, too slow to draw again with every row of a list. */
-export const Glyph = memo(function Glyph({
+export const LineIcon = memo(function LineIcon({
 	icon: Icon,
 	...look
 }: {

@@ -1,5 +1,5 @@
 /** What surrounds the app: the operating system, or a browser tab. */
-export type Shell = {
+export type SystemIntegration = {
 	/** Has a screen reader say this, which has just appeared as an alert or status. */
 	announce(message: string): void;
 	/** Has a screen reader say this, which is nowhere on the screen. */

@@ -1,26 +1,26 @@
 import { useEffect } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { palette, typeScale } from "@/constants/theme";
-import { shell } from "@/services/shell";
+import { system } from "@/services/system/system";
 
-type WordsProps = TextProps & {
+type AppTextProps = TextProps & {
 	size?: keyof typeof typeScale;
 	tone?: "text" | "muted" | "error";
 	centred?: boolean;
 };
 
-export function Words({
+export function AppText({
 	size = "body",
 	tone = "text",
 	centred,
 	style,
 	...rest
-}: WordsProps) {
+}: AppTextProps) {
 	return (
 		<Text
 			{...rest}
 			style={[
-				styles.words,
+				styles.base,
 				sizes[size],
 				styles[tone],
 				centred && styles.centred,
@@ -31,22 +31,22 @@ export function Words({
 }
 
 /** Text that a screen reader says when it appears. */
-export function Alarm({
+export function AlertText({
 	children,
 	...rest
-}: Omit<WordsProps, "children"> & { children: string }) {
-	useEffect(() => shell.announce(children), [children]);
+}: Omit<AppTextProps, "children"> & { children: string }) {
+	useEffect(() => system.announce(children), [children]);
 	return (
-		<Words role="alert" tone="error" {...rest}>
+		<AppText role="alert" tone="error" {...rest}>
 			{children}
-		</Words>
+		</AppText>
 	);
 }
 
 // A browser turns sheets into classes once, and works inline styles out at every drawing.
 const sizes = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
-	words: { flexShrink: 1 },
+	base: { flexShrink: 1 },
 	text: { color: palette.text },
 	muted: { color: palette.muted },
 	error: { color: palette.error },

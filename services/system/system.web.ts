@@ -1,4 +1,4 @@
-import type { Shell } from "./shellTypes";
+import type { SystemIntegration } from "./types";
 
 // Screens have no addresses, so one spare history entry takes the browser's Back.
 const SPARE = "spare";
@@ -20,7 +20,7 @@ addEventListener("popstate", () => {
 	setTimeout(syncSpareEntry);
 });
 
-export const shell: Shell = {
+export const system: SystemIntegration = {
 	// In a browser, the alert role of the text on screen does this.
 	announce: () => {},
 	// A new node each time, so that the same words are said again.

@@ -1,11 +1,11 @@
 import { AccessibilityInfo } from "react-native";
-import type { Shell } from "./shellTypes";
+import type { SystemIntegration } from "./types";
 
 const announce = (message: string) =>
 	AccessibilityInfo.announceForAccessibility(message);
 
 // The system's back button and gestures reach the navigator unaided, and an app is never asked before closing.
-export const shell: Shell = {
+export const system: SystemIntegration = {
 	announce,
 	announceUnseen: announce,
 	catchBack: () => () => {},

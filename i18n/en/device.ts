@@ -1,0 +1,47 @@
+export const device = {
+	failure: {
+		unreadableImage: "This image can't be read",
+		fileTooLarge: "This file is over the limit of {{megabytes}} MB",
+		tooManyPixels: "This image is over the limit of {{megapixels}} megapixels",
+		scanFailed: "Scanning failed on this device",
+		storageFull: "The device's storage is full. Free some space and try again.",
+		storageFailed:
+			"The device's storage refused the change. It may be full or unavailable.",
+		screen: "This screen ran into a problem",
+		screenHelp: "Your saved scans are safe.",
+	},
+	processing: {
+		busy: "Scanning…",
+		piece: "Reading part {{piece}} of {{pieces}}…",
+		pickAgain: "Choose another photo",
+		done: "Scan finished",
+	},
+	camera: {
+		deniedTitle: "Camera access is off",
+		denied:
+			"The camera is needed to photograph what you scan. Photos never leave this device. Allow it in Settings, or pick a photo from the gallery.",
+		siteSettings:
+			"Select the icon beside this site's address, open the site's settings and allow Camera. Scanning then carries on here.",
+		absentTitle: "No camera found",
+		absent: "This device has no camera. You can pick a photo from the gallery.",
+		shutter: "Take photo",
+		flash: "Flash",
+		torch: "Torch",
+		flip: "Switch camera",
+		retake: "Retake",
+		use: "Use",
+		missed: "The photo wasn't taken. Try again.",
+		freeze: "Freeze",
+		aim: "Point the camera at printed text.",
+		liveText: "Live text",
+	},
+	about: {
+		title: "About",
+		version: "Version {{version}}",
+		stored:
+			"Scanning runs on this device, with no account or server. Your scans, their images and these settings are stored only here and are left out of backups. Uninstalling the app, or clearing the site's data in a browser, deletes them.",
+		mlKit:
+			"Phones scan with Google's ML Kit. On iOS it can check for updates and send Google usage and performance figures, with the device model and an identifier for this installation. The app can't turn that off. Google states that your images are not sent. On Android the app has no network access.",
+		limits: "Text scanning reads printed Latin-alphabet text, not handwriting.",
+	},
+} as const;

@@ -1,0 +1,23 @@
+export const labels = {
+	label: {
+		minimum: "Minimum confidence",
+		allShown: "All labels shown",
+		hidden_one: "{{count}} label hidden",
+		hidden_other: "{{count}} labels hidden",
+		showAll: "Show all",
+		name: "Label name",
+		rename: "Rename {{name}}",
+		delete: "Delete {{name}}",
+		restore: "Restore {{name}}",
+		was: "Edited · was {{name}}",
+		byHand: "Added by hand",
+		deleted: "Label deleted",
+		nameTaken: "That name is in use by another label.",
+		field: "New label",
+		add: "Add label",
+		placeholder: "Bicycle, Helmet",
+		suggestions: "From your saved scans",
+		suggest: "Add {{name}}",
+		added: "Added",
+	},
+} as const;
