@@ -20,8 +20,17 @@ export const CODE_FORMATS = [
 ] as const;
 export type CodeFormat = (typeof CODE_FORMATS)[number];
 
+/** Start and end in UTF-16 code units, as `slice` takes them. */
+export type TextRange = [start: number, end: number];
+
 /** One printed line, or one cell of a row. Lines come in any order. */
-export type TextLine = { text: string; corners: Quad };
+export type TextLine = {
+	/** Empty for print that the engine saw but could not read. */
+	text: string;
+	corners: Quad;
+	/** The words of `text` that the engine is unsure of. Absent where it gives no confidence. */
+	doubts?: TextRange[];
+};
 
 export type TextBlock = { text: string; box: Box };
 
