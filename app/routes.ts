@@ -10,7 +10,8 @@ export type Routes = {
 	Processing: ScanJob;
 	Result: undefined;
 	SavedList: undefined;
-	SavedDetail: { id: string };
+	/** `query` is the search that found the scan, whose match it opens on. */
+	SavedDetail: { id: string; query?: string; justSaved?: boolean };
 	Settings: undefined;
 };
 

@@ -8,7 +8,8 @@ import {
 	undeleteLabel,
 } from "./labels";
 import { settle, withResult } from "./openScan";
-import { readRecord, searchTextOf } from "./records";
+import { readRecord } from "./records";
+import { searchTextOf } from "./summaries";
 import { sampleDraft } from "./testing/drafts";
 import { fold } from "./typedInput";
 

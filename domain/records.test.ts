@@ -2,14 +2,14 @@ import fc from "fast-check";
 import { codeResultOf } from "./codes";
 import { editFace, faceResultOf } from "./faces";
 import { labelResultOf } from "./labels";
+import { readRecord } from "./records";
 import {
 	findScans,
 	newestFirst,
-	readRecord,
 	readSummary,
 	searchTextOf,
 	summaryOf,
-} from "./records";
+} from "./summaries";
 import {
 	SAMPLE_IMAGE,
 	sampleDraft,

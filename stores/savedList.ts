@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { newestFirst, searchTextOf, summaryOf } from "@/domain/records";
+import { newestFirst, searchTextOf, summaryOf } from "@/domain/summaries";
 import { onScanChange } from "@/services/saved/changes";
 import {
 	type Listing,

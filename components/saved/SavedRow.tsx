@@ -2,7 +2,7 @@ import { memo, useRef } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { t } from "@/config/i18n";
 import { accents, palette, space } from "@/constants/theme";
-import type { ScanSummary } from "@/domain/records";
+import type { ScanSummary } from "@/domain/summaries";
 import { useOnce } from "@/hooks/useOnce";
 import { dateAndTime } from "@/i18n/messages";
 import { agreeToDelete, deleteAndTell } from "@/stores/deleting";

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { palette } from "@/constants/theme";
-import type { ScanSummary } from "@/domain/records";
+import type { ScanSummary } from "@/domain/summaries";
 import { temporaryImages } from "@/services/images/temporaryImages";
 import { imageFiles } from "@/services/saved/imageFiles";
 import { thumbnailName } from "@/services/saved/scanImages";

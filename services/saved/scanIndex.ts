@@ -1,13 +1,12 @@
+import { type RecordProblem, readRecord } from "@/domain/records";
+import type { Scan } from "@/domain/scan";
 import {
 	newestFirst,
-	type RecordProblem,
-	readRecord,
 	readSummary,
 	type ScanSummary,
 	searchTextOf,
 	summaryOf,
-} from "@/domain/records";
-import type { Scan } from "@/domain/scan";
+} from "@/domain/summaries";
 import { bestEffort } from "../bestEffort";
 import { crossTab } from "./crossTab";
 import { recordStore } from "./recordStore";
