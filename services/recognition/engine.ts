@@ -22,7 +22,8 @@ export type Engine<Finding> = {
 export type Engines = {
 	/** `readsAnyWayUp` is false when sideways text must be turned before the engine sees it. */
 	text: Engine<TextLine> & { readsAnyWayUp: boolean };
-	label: Engine<LabelFinding>;
+	/** `knownThings` is how many things the engine can name, where they are few enough to tell the user. */
+	label: Engine<LabelFinding> & { knownThings?: number };
 	face: Engine<FaceFinding>;
 	/** `limit` is the most codes that the engine reports for one image. */
 	code: Engine<CodeFinding> & { limit: number };

@@ -1,10 +1,11 @@
 // Run as a child process: draws one share of the lines and answers with their lessons.
+
+import type { Model } from "../src/inference/model";
+import { Network } from "../src/inference/runtime";
 import { chancesOf, likeliest } from "../src/text/chances";
 import { lineInput } from "../src/text/imageReader";
 import { HEAD_CLASSES } from "../src/text/latinSigns";
-import type { Model } from "../src/text/network/model";
 import { scoreLine } from "../src/text/network/reader";
-import { Network } from "../src/text/network/runtime";
 import { diceFrom } from "./dice";
 import { drawLine, openFonts } from "./drawLine";
 import { labelSteps } from "./labelSteps";

@@ -1,10 +1,10 @@
 // Prints how far the kernels' answers are from onnxruntime's on the original models.
 import { readFile } from "node:fs/promises";
 import { env, InferenceSession, Tensor } from "onnxruntime-web";
+import { type Grid, Network } from "../../src/inference/runtime";
 import { softmax } from "../../src/text/chances";
 import { detectText } from "../../src/text/network/detector";
 import { LINE_HEIGHT, scoreLine } from "../../src/text/network/reader";
-import { type Grid, Network } from "../../src/text/network/runtime";
 import { sampleStrip, standardize } from "../../src/text/pixels";
 import { diceFrom } from "../../training/dice";
 import { drawLine, openFonts } from "../../training/drawLine";

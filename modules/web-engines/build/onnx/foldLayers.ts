@@ -1,7 +1,7 @@
 // The package carries the ONNX schema but does not export it.
 
 import { onnx } from "../../../../node_modules/onnxruntime-web/lib/onnxjs/ort-schema/protobuf/onnx.js";
-import type { LayerShape } from "../../src/text/network/model";
+import type { LayerShape } from "../../src/inference/model";
 
 /** Each filter holds one output's weights: kernel rows, then columns, then input channels. */
 export type FloatLayer = LayerShape & {

@@ -1,4 +1,4 @@
-import type { Model } from "../../src/text/network/model";
+import type { Model } from "../../src/inference/model";
 import type { FloatLayer } from "./foldLayers";
 
 /** The dense kernel rounds each pixel's inputs to this many steps either side of zero. */

@@ -1,4 +1,4 @@
-import type { Grid } from "./network/runtime";
+import type { Grid } from "../inference/runtime";
 
 /** The chance of each likely character at one step along a line. "" is the blank. */
 export type Chances = Map<string, number>;

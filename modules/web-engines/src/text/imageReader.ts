@@ -1,4 +1,5 @@
 import { clamp } from "@/domain/geometry";
+import type { Grid, Network } from "../inference/runtime";
 import { type Band, type MapPlan, placeInImage } from "./bands";
 import { findBridges } from "./bridges";
 import { chancesOf, likeliest } from "./chances";
@@ -12,7 +13,6 @@ import {
 	scoreLatin,
 	scoreLine,
 } from "./network/reader";
-import type { Grid, Network } from "./network/runtime";
 import { type Pixels, sampleStrip, standardize } from "./pixels";
 import { erase, findStrips } from "./regions";
 import type { Spelling } from "./spelling";

@@ -1,5 +1,5 @@
 import { clamp, type Size } from "@/domain/geometry";
-import type { Grid } from "./network/runtime";
+import type { Grid } from "../inference/runtime";
 import { pointIn, type Strip } from "./strip";
 
 /** RGBA bytes, row by row. */

@@ -1,11 +1,11 @@
 import { expose } from "comlink";
 import type { Size } from "@/domain/geometry";
 import { RECOGNIZER_SIDE } from "@/domain/images";
+import { decodeModel } from "../inference/model";
+import { Network } from "../inference/runtime";
 import type { Band, MapPlan } from "./bands";
 import { TEXT_FILES } from "./files";
 import { detectBand, findLines, type Models, readStrip } from "./imageReader";
-import { decodeModel } from "./network/model";
-import { Network } from "./network/runtime";
 import type { Pixels } from "./pixels";
 import { spellingOf } from "./spelling";
 import type { Strip } from "./strip";

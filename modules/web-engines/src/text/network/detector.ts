@@ -1,4 +1,4 @@
-import type { Grid, Network, Tensor } from "./runtime";
+import type { Grid, Network, Tensor } from "../../inference/runtime";
 
 /** The sides of the detector's input are multiples of this. */
 export const DETECTOR_GRID = 32;

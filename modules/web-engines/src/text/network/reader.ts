@@ -1,4 +1,4 @@
-import type { Grid, Network } from "./runtime";
+import type { Grid, Network } from "../../inference/runtime";
 
 export const LINE_HEIGHT = 48;
 /** The reader gives one set of scores for each step of this many pixels. */
