@@ -7,8 +7,8 @@ export type FailureReason =
 export class Failure extends Error {
 	readonly reason: FailureReason;
 
-	constructor(reason: FailureReason) {
-		super(reason);
+	constructor(reason: FailureReason, options?: ErrorOptions) {
+		super(reason, options);
 		this.reason = reason;
 	}
 }

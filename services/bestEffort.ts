@@ -1,8 +1,10 @@
-/** For tidying and caching, whose failure must not undo or hide the work that succeeded. */
-export async function bestEffort(chore: () => unknown): Promise<void> {
+import { logError } from "./logger";
+
+/** For cleanup and caching, whose failure must not undo or hide the work that succeeded. */
+export async function bestEffort(task: () => unknown): Promise<void> {
 	try {
-		await chore();
-	} catch {
-		// A later sweep or rebuild does the chore again.
+		await task();
+	} catch (error) {
+		logError(task.name || "background task", error);
 	}
 }

@@ -7,6 +7,10 @@ import { decode, heldNatives } from "./fakes/manipulator";
 import { resetMmkv } from "./fakes/mmkv";
 import { resetPicker } from "./fakes/picker";
 
+jest.mock("@/services/logger", () => ({
+	...jest.requireActual("@/services/logger"),
+	logError: jest.fn(),
+}));
 jest.mock("expo-camera", () => require("./fakes/camera"));
 jest.mock("expo-clipboard", () => ({
 	setStringAsync: jest.fn(async () => true),
