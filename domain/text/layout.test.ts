@@ -177,10 +177,20 @@ test.each([
 });
 
 test("blank lines give no text and no blocks", () => {
-	expect(layOutText([])).toEqual({ fullText: "", blocks: [] });
-	expect(layOutText([lineAt("  ", 0, 0)])).toEqual({
+	expect(layOutText([])).toEqual({
 		fullText: "",
 		blocks: [],
+		lines: [],
+		doubts: [],
+		unread: [],
+	});
+	const blank = lineAt("  ", 0, 0);
+	expect(layOutText([blank])).toEqual({
+		fullText: "",
+		blocks: [],
+		lines: [],
+		doubts: [],
+		unread: [{ corners: blank.corners, at: 0 }],
 	});
 });
 
@@ -228,6 +238,31 @@ describe("whatever the boxes", () => {
 				);
 			}),
 			{ seed: 2, numRuns: 300 },
+		);
+	});
+
+	test("each line's range holds its text, and each doubt stays on its word", () => {
+		fc.assert(
+			fc.property(pages, (page) => {
+				const { fullText, blocks, lines, doubts } = layOutText(
+					page.map(({ text, corners }) => ({
+						text: ` ${text}`,
+						corners,
+						doubts: [[1, 1 + text.split(" ")[0].length]],
+					})),
+				);
+				const texts = lines.map(({ range }) => fullText.slice(...range));
+				expect([...texts].sort()).toEqual(page.map(({ text }) => text).sort());
+				expect(doubts.map((range) => fullText.slice(...range))).toEqual(
+					texts.map((text) => text.split(" ")[0]),
+				);
+				expect(
+					lines.filter(
+						({ block }, index) => !blocks[block].text.includes(texts[index]),
+					),
+				).toEqual([]);
+			}),
+			{ seed: 4 },
 		);
 	});
 

@@ -25,10 +25,13 @@ export function planPieces({ width, height }: Size): Box[] {
 	});
 }
 
-function inImage({ text, corners }: TextLine, [left, top]: Box): TextLine {
+function inImage(line: TextLine, [left, top]: Box): TextLine {
 	return {
-		text,
-		corners: corners.map(({ x, y }) => ({ x: x + left, y: y + top })) as Quad,
+		...line,
+		corners: line.corners.map(({ x, y }) => ({
+			x: x + left,
+			y: y + top,
+		})) as Quad,
 	};
 }
 
@@ -67,7 +70,16 @@ function inkOf(lines: TextLine[]): number {
 	return lines.reduce((sum, line) => sum + lengthOf(line) * heightOf(line), 0);
 }
 
-function settle({ earlier, later }: Readings, seam: Seam): TextLine[] {
+/** Print that one piece could not read is no loss if the other piece read it. */
+function withoutUnread(readings: Readings): Readings {
+	const isRead = ({ text }: TextLine) => text !== "";
+	const earlier = readings.earlier.filter(isRead);
+	const later = readings.later.filter(isRead);
+	return earlier.length + later.length > 0 ? { earlier, later } : readings;
+}
+
+function settle(readings: Readings, seam: Seam): TextLine[] {
+	const { earlier, later } = withoutUnread(readings);
 	const all = [...earlier, ...later];
 	if (earlier.length === 0 || later.length === 0) return all;
 	const { start, end } = extentOf(all, seam.axis);

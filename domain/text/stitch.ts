@@ -1,5 +1,8 @@
 import type { TextLine } from "../findings";
 import { clamp, type Point } from "../geometry";
+import { concatText, sliceText } from "./slices";
+
+type Outlined = Pick<TextLine, "corners">;
 
 /** A line seen from another: `start` and `end` run along that line, and the drops across it. */
 type Span = { start: number; end: number; startDrop: number; endDrop: number };
@@ -8,15 +11,15 @@ function halfway(a: Point, b: Point): Point {
 	return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
 }
 
-export function lengthOf({ corners: [a, b] }: TextLine): number {
+export function lengthOf({ corners: [a, b] }: Outlined): number {
 	return Math.hypot(b.x - a.x, b.y - a.y);
 }
 
-export function heightOf({ corners: [a, , , d] }: TextLine): number {
+export function heightOf({ corners: [a, , , d] }: Outlined): number {
 	return Math.hypot(d.x - a.x, d.y - a.y);
 }
 
-function spanAlong(base: TextLine, { corners }: TextLine): Span {
+export function spanAlong(base: Outlined, { corners }: Outlined): Span {
 	const [a, b, , d] = base.corners;
 	const angle = Math.atan2(b.y - a.y, b.x - a.x);
 	const origin = halfway(a, d);
@@ -71,7 +74,9 @@ function agreement(
  * Joins two texts whose ends repeat about `expected` characters. The joint is made mid-overlap,
  * since letters cut by an edge are misread. `expected` settles text that repeats itself.
  */
-function splice(head: string, tail: string, expected: number): string {
+function splice(first: TextLine, second: TextLine, expected: number) {
+	const head = first.text;
+	const tail = second.text;
 	const longest = Math.min(head.length, tail.length);
 	let best = {
 		score: 0,
@@ -90,9 +95,9 @@ function splice(head: string, tail: string, expected: number): string {
 			Math.max(overlap, expected);
 		if (score > best.score) best = { score, overlap, middle };
 	}
-	return (
-		head.slice(0, head.length - best.overlap + best.middle) +
-		tail.slice(best.middle)
+	return concatText(
+		sliceText(first, 0, head.length - best.overlap + best.middle),
+		sliceText(second, best.middle),
 	);
 }
 
@@ -104,10 +109,9 @@ function extend(head: TextLine, tail: TextLine): TextLine {
 		(head.text.length + tail.text.length) / (lengthOf(head) + lengthOf(tail));
 	const letters = shared * lettersPerPixel;
 	return {
-		text:
-			letters < 0.5
-				? `${head.text} ${tail.text}`
-				: splice(head.text, tail.text, letters),
+		...(letters < 0.5
+			? concatText(head, tail, head.text && " ")
+			: splice(head, tail, letters)),
 		corners: [
 			head.corners[0],
 			tail.corners[1],

@@ -17,7 +17,10 @@ const UPRIGHT_BIAS = 1.5;
 const LUCKY_WORD = 4;
 
 function judge(turn: Turn, lines: TextLine[]): Reading {
-	const text = lines.map((line) => line.text).join(" ");
+	const text = lines
+		.map((line) => line.text)
+		.filter(Boolean)
+		.join(" ");
 	const { characters, share } = wordLikeness(text);
 	const score = characters * share;
 	return {
@@ -70,9 +73,9 @@ export async function readBestWayUp(
 		const reading = judge(turn, await readTurned(turn));
 		if (reading.score > best.score) best = reading;
 	}
-	return best.lines.map(({ text, corners }) => ({
-		text,
-		corners: corners.map((corner) =>
+	return best.lines.map((line) => ({
+		...line,
+		corners: line.corners.map((corner) =>
 			turnedBack(corner, best.turn, image),
 		) as Quad,
 	}));
