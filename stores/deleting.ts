@@ -3,10 +3,30 @@ import { storageCause } from "@/i18n/messages";
 import { deleteScan } from "@/services/saved/repository";
 import { ask, notify } from "@/stores/feedback";
 
+type ScanToDelete = { title: string; imagePath: string | null };
+
 export function agreeToDelete(title: string): Promise<boolean> {
 	return ask({
-		title: t("list.deleteTitle"),
+		title: t("list.deleteTitle", { count: 1 }),
 		body: t("list.deleteBody", { title }),
+		yes: t("action.delete"),
+		destructive: true,
+	});
+}
+
+function whatGoes(scans: ScanToDelete[]): string {
+	const images = scans.filter(({ imagePath }) => imagePath).length;
+	if (scans.length > 1) return t("list.deleteSeveral", { count: images });
+	const [{ title }] = scans;
+	return t(images ? "list.deleteBody" : "list.deleteBodyNoImage", { title });
+}
+
+export function confirmDelete(scans: ScanToDelete[]): Promise<boolean> {
+	const titles = scans.map(({ title }) => title);
+	return ask({
+		title: t("list.deleteTitle", { count: scans.length }),
+		body: whatGoes(scans),
+		quote: titles.length > 1 ? titles.join("\n") : undefined,
 		yes: t("action.delete"),
 		destructive: true,
 	});
