@@ -24,8 +24,10 @@ export const saved = {
 		deleteTitle_one: "Delete this scan?",
 		deleteTitle_other: "Delete {{count}} scans?",
 		deleteSeveral_zero: "They will be removed from this device.",
-		deleteSeveral_one: "They and {{count}} image will be removed from this device.",
-		deleteSeveral_other: "They and their {{count}} images will be removed from this device.",
+		deleteSeveral_one:
+			"They and {{count}} image will be removed from this device.",
+		deleteSeveral_other:
+			"They and their {{count}} images will be removed from this device.",
 		deleteBodyNoImage: "“{{title}}” will be removed from this device.",
 		deleteBody: "“{{title}}” and its image will be removed from this device.",
 		deleteRow: "Delete {{title}}",

@@ -2,6 +2,14 @@ import { step } from "./faults";
 
 export const Paths = { document: "file:///documents", cache: "file:///cache" };
 
+export const FileMode = {
+	ReadOnly: "r",
+	ReadWrite: "rw",
+	WriteOnly: "w",
+	Append: "wa",
+};
+
+export const openHandles = new Set<unknown>();
 export const files = new Map<string, { content: unknown; at: number }>();
 const folders = new Set<string>();
 
@@ -10,6 +18,7 @@ const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf("/"));
 export function resetFiles(): void {
 	files.clear();
 	folders.clear();
+	openHandles.clear();
 }
 
 export function putFile(uri: string, content: unknown, at = Date.now()) {
@@ -25,6 +34,50 @@ export function contentOf(uri: string) {
 
 export function filesUnder(folder: string): string[] {
 	return [...files.keys()].filter((uri) => uri.startsWith(`${folder}/`)).sort();
+}
+
+/** A made-up photo is an object, which has no bytes. */
+function bytesOf(uri: string): Uint8Array {
+	const content = contentOf(uri);
+	return ArrayBuffer.isView(content) ? content : new Uint8Array();
+}
+
+class FileHandle {
+	offset = 0;
+	uri: string;
+
+	constructor(uri: string, mode: string) {
+		this.uri = uri;
+		const { size } = this;
+		if (mode === FileMode.Append) this.offset = size;
+		openHandles.add(this);
+	}
+
+	get size() {
+		return bytesOf(this.uri).length;
+	}
+
+	readBytes(length: number) {
+		if (!openHandles.has(this)) throw new Error("The handle is closed");
+		const bytes = bytesOf(this.uri).subarray(this.offset, this.offset + length);
+		this.offset += bytes.length;
+		return new Uint8Array(bytes);
+	}
+
+	writeBytes(bytes: Uint8Array) {
+		if (!openHandles.has(this)) throw new Error("The handle is closed");
+		step(`write ${this.uri}`);
+		const end = this.offset + bytes.length;
+		const content = new Uint8Array(Math.max(this.size, end));
+		content.set(bytesOf(this.uri));
+		content.set(bytes, this.offset);
+		this.offset = end;
+		putFile(this.uri, content);
+	}
+
+	close() {
+		openHandles.delete(this);
+	}
 }
 
 class Entry {
@@ -52,6 +105,19 @@ export class File extends Entry {
 
 	async arrayBuffer() {
 		return contentOf(this.uri);
+	}
+
+	async bytes() {
+		return bytesOf(this.uri);
+	}
+
+	create({ overwrite = false } = {}) {
+		if (this.exists && !overwrite) throw new Error("The file exists");
+		this.write(new Uint8Array());
+	}
+
+	open(mode = FileMode.ReadWrite) {
+		return new FileHandle(this.uri, mode);
 	}
 
 	write(content: unknown) {
