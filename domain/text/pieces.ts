@@ -1,6 +1,6 @@
 import type { TextLine } from "../findings";
 import { type Box, boxAround, type Quad, type Size } from "../geometry";
-import { RECOGNIZER_SIDE } from "../images";
+import { cutStrip } from "../strips";
 import { heightOf, lengthOf, shareInk, stitch } from "./stitch";
 
 /** Holds a headline whole, or enough letters of a banner to match its two parts. */
@@ -13,16 +13,8 @@ type Seam = { axis: Axis; start: number; end: number };
 /** What the earlier and the later piece each read from the same print. */
 type Readings = { earlier: TextLine[]; later: TextLine[] };
 
-/** Equal, overlapping pieces along the image's long side, as few as will fit a recognizer. */
-export function planPieces({ width, height }: Size): Box[] {
-	const length = Math.max(width, height);
-	if (length <= RECOGNIZER_SIDE) return [[0, 0, width, height]];
-	const count = Math.ceil((length - OVERLAP) / (RECOGNIZER_SIDE - OVERLAP));
-	const size = Math.ceil((length - OVERLAP) / count) + OVERLAP;
-	return Array.from({ length: count }, (_, index) => {
-		const start = Math.round((index * (length - size)) / (count - 1));
-		return height >= width ? [0, start, width, size] : [start, 0, size, height];
-	});
+export function planPieces(image: Size): Box[] {
+	return cutStrip(image, OVERLAP);
 }
 
 function inImage(line: TextLine, [left, top]: Box): TextLine {

@@ -1,4 +1,3 @@
-import { codeResultOf } from "@/domain/codes";
 import { faceResultOf } from "@/domain/faces";
 import type { Picture } from "@/domain/images";
 import { labelResultOf } from "@/domain/labels";
@@ -6,7 +5,9 @@ import type { Results, ScanKind } from "@/domain/scan";
 import { textResultOf } from "@/domain/text/edits";
 import { measure } from "../images/measure";
 import { engines } from "./engines";
-import { type ReadOptions, readLines } from "./readLines";
+import { readCodes } from "./readCodes";
+import { readLines } from "./readLines";
+import type { ReadOptions } from "./readPieces";
 
 const READERS: {
 	[Kind in ScanKind]: (
@@ -20,12 +21,7 @@ const READERS: {
 		labelResultOf(await engines.label.find(uri, { signal })),
 	face: async (image, { signal }) =>
 		faceResultOf(await engines.face.find(image.uri, { signal }), image),
-	code: async (image, { signal }) =>
-		codeResultOf(
-			await engines.code.find(image.uri, { signal }),
-			image,
-			engines.code.limit,
-		),
+	code: readCodes,
 };
 
 export const Recognizer = {
