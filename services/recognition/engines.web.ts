@@ -1,9 +1,25 @@
-import { codeEngine, faceEngine, labelEngine, textEngine } from "web-engines";
-import type { Engines } from "./engine";
+import {
+	createEngines,
+	KNOWN_THINGS,
+	textEngine,
+	type WebEngine,
+} from "web-engines";
+import { blobAt } from "../images/temporaryImages.web";
+import { workerClient } from "../workerClient.web";
+import type { Engine, Engines } from "./engine";
+
+function takingUris<Finding>(engine: WebEngine<Finding>): Engine<Finding> {
+	return {
+		warmUp: engine.warmUp,
+		find: async (imageUri, options) => engine.find(blobAt(imageUri), options),
+	};
+}
+
+const { label, face, code } = createEngines(workerClient);
 
 export const engines: Engines = {
 	text: textEngine,
-	label: labelEngine,
-	face: faceEngine,
-	code: codeEngine,
+	label: { ...takingUris(label), knownThings: KNOWN_THINGS },
+	face: takingUris(face),
+	code: { ...takingUris(code), limit: Infinity },
 };

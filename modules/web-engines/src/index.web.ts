@@ -1,4 +1,19 @@
-export { codeEngine } from "./code/codeEngine.web";
-export { faceEngine } from "./face/faceEngine.web";
-export { labelEngine } from "./label/labelEngine.web";
+import type { CodeFinding, FaceFinding, LabelFinding } from "@/domain/findings";
+import type { ConnectWorker } from "./engine";
+import { THINGS } from "./label/things";
+import { workerEngine } from "./workerEngine.web";
+
+export type { WebEngine } from "./engine";
 export { textEngine } from "./text/textEngine.web";
+
+/** How many things the label engine can name. */
+export const KNOWN_THINGS = THINGS.length;
+
+/** No worker starts until its engine is used. */
+export function createEngines(connect: ConnectWorker) {
+	return {
+		label: workerEngine<LabelFinding>(connect, "label"),
+		face: workerEngine<FaceFinding>(connect, "face"),
+		code: workerEngine<CodeFinding>(connect, "code"),
+	};
+}

@@ -1,7 +1,7 @@
 import type { Point, Size } from "@/domain/geometry";
 
 /** RGBA, row by row. */
-export type Pixels = Size & { data: Uint8ClampedArray };
+export type RgbaImage = Size & { data: Uint8ClampedArray };
 
 /** A rectangle of a photo, which may be turned and may pass the edge. */
 export type Region = Size & {
@@ -13,7 +13,7 @@ export type Region = Size & {
 
 export type Photo = Size & {
 	/** The region, set upright and stretched to `size`. `ground` fills what lies outside the photo. */
-	view(region: Region, size: Size, ground?: string): Pixels;
+	view(region: Region, size: Size, ground?: string): RgbaImage;
 };
 
 export function square(side: number): Size {

@@ -1,7 +1,7 @@
 import { setWasmPaths } from "@tensorflow/tfjs-backend-wasm";
 import { type GraphModel, loadGraphModel } from "@tensorflow/tfjs-converter";
 import { env, setBackend } from "@tensorflow/tfjs-core";
-import { engineFileUrl } from "./finder.web";
+import { engineFileUrl } from "./exposeEngine.web";
 
 export async function startTensorflow(): Promise<void> {
 	// Threads would need an isolated page and blob: workers.

@@ -1,5 +1,5 @@
 import { io, type NamedTensorMap } from "@tensorflow/tfjs-core";
-import { engineFileUrl } from "./finder.web";
+import { engineFileUrl } from "./exposeEngine.web";
 
 /** The weights alone, for a network whose layers are written out in code. */
 export async function loadWeights(name: string): Promise<NamedTensorMap> {

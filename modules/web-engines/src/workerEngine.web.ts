@@ -1,26 +1,26 @@
-import { blobAt } from "@/services/images/temporaryImages.web";
-import type { Engine } from "@/services/recognition/engine";
-import { workerClient } from "@/services/workerClient.web";
+import type { ConnectWorker, WebEngine } from "./engine";
 
 /** What a worker that handles a whole image in one call exposes. */
-export type Finder<Finding> = {
+export type EngineWorker<Finding> = {
 	load(): Promise<void>;
 	find(image: Blob): Promise<Finding[]>;
 };
 
-export function workerEngine<Finding>(name: string): Engine<Finding> {
-	const worker = workerClient<Finder<Finding>>(name);
+export function workerEngine<Finding>(
+	connect: ConnectWorker,
+	name: string,
+): WebEngine<Finding> {
+	const worker = connect<EngineWorker<Finding>>(name);
 	return {
 		warmUp() {
-			worker.call((finder) => finder.load()).catch(() => {});
+			worker.call((api) => api.load()).catch(() => {});
 		},
-		async find(imageUri, { signal }) {
+		async find(image, { signal }) {
 			signal?.throwIfAborted();
-			const image = blobAt(imageUri);
 			// A model can't be interrupted, and the next scan must not wait behind it.
 			signal?.addEventListener("abort", worker.stop);
 			try {
-				return await worker.call((finder) => finder.find(image));
+				return await worker.call((api) => api.find(image));
 			} finally {
 				signal?.removeEventListener("abort", worker.stop);
 			}

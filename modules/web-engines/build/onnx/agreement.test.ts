@@ -1,10 +1,10 @@
 import { execFileSync } from "node:child_process";
 
 // In a process of its own, as Jest cannot load the compiler's ES modules.
-test("the kernels give the chances that onnxruntime gives", () => {
+test("the kernels give the probabilities that onnxruntime gives", () => {
 	const printed = execFileSync(
 		process.execPath,
-		["--import", "tsx", "modules/web-engines/build/onnx/agreement.ts"],
+		["--import", "tsx", require.resolve("./agreement")],
 		{ encoding: "utf8" },
 	);
 	const { detector, reader } = JSON.parse(printed);

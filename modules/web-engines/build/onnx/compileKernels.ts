@@ -2,7 +2,7 @@ import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { INPUT_LEVELS } from "./packLayers";
 
-const FOLDER = "modules/web-engines/src/inference/kernels";
+const FOLDER = path.join(__dirname, "../../src/inference/kernels");
 
 /** The sources end in .as so that tsc and Biome, which don't know AssemblyScript, pass them by. */
 export async function compileKernels(): Promise<Uint8Array<ArrayBuffer>> {

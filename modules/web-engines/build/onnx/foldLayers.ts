@@ -1,20 +1,16 @@
-// The package carries the ONNX schema but does not export it.
-
-import { onnx } from "../../../../node_modules/onnxruntime-web/lib/onnxjs/ort-schema/protobuf/onnx.js";
 import type { LayerShape } from "../../src/inference/model";
+import {
+	attribute,
+	constantsOf,
+	type Graph,
+	type Node,
+	parseGraph,
+} from "./graph";
 
 /** Each filter holds one output's weights: kernel rows, then columns, then input channels. */
 export type FloatLayer = LayerShape & {
 	filters: Float32Array[];
 	biases: number[];
-};
-
-type Node = onnx.INodeProto;
-type Constant = { dims: number[]; values: Float32Array };
-type Graph = {
-	constant(name: string | undefined): Constant | undefined;
-	/** The nodes that take a node's output. */
-	after(node: Node): Node[];
 };
 
 export const POINTWISE = {
@@ -28,42 +24,13 @@ export const POINTWISE = {
 
 /** A PP-OCR model's weighted layers, each with the scaling and activation after it folded in. */
 export function foldLayers(file: Uint8Array): FloatLayer[] {
-	const nodes = onnx.ModelProto.decode(file).graph?.node ?? [];
-	const graph = indexGraph(nodes);
-	return nodes.flatMap((node) => {
+	const graph = parseGraph(file);
+	return graph.nodes.flatMap((node) => {
 		const layer = weightedLayer(node, graph);
 		if (!layer) return [];
 		foldActivation(layer, foldScaling(layer, node, graph), graph);
 		return [layer];
 	});
-}
-
-function indexGraph(nodes: Node[]): Graph {
-	const tensors = new Map(
-		nodes
-			.filter((node) => node.opType === "Constant")
-			.map((node) => [node.output?.[0], attribute(node, "value")?.t]),
-	);
-	return {
-		constant(name) {
-			const tensor = tensors.get(name);
-			if (!tensor) return undefined;
-			const values = tensor.rawData?.length
-				? new Float32Array(Uint8Array.from(tensor.rawData).buffer)
-				: Float32Array.from(tensor.floatData ?? []);
-			return { dims: (tensor.dims ?? []).map(Number), values };
-		},
-		after: (node) =>
-			nodes.filter((next) => next.input?.includes(node.output?.[0] ?? "")),
-	};
-}
-
-function attribute(node: Node, name: string) {
-	return node.attribute?.find((entry) => entry.name === name);
-}
-
-function constantsOf(node: Node, graph: Graph): Constant[] {
-	return (node.input ?? []).flatMap((name) => graph.constant(name) ?? []);
 }
 
 function weightedLayer(node: Node, graph: Graph): FloatLayer | undefined {
@@ -80,7 +47,10 @@ function weightedLayer(node: Node, graph: Graph): FloatLayer | undefined {
 		),
 	});
 	if (node.opType === "Sqrt") {
-		const [gains] = constantsOf(graph.after(graph.after(node)[0])[0], graph);
+		const [gains] = constantsOf(
+			graph.consumers(graph.consumers(node)[0])[0],
+			graph,
+		);
 		return { ...build(gains.values.length, 1, () => 1), kind: "norm" };
 	}
 	if (!["MatMul", "Conv", "ConvTranspose"].includes(node.opType ?? ""))
@@ -138,9 +108,9 @@ function rescale(
 
 /** Absorbs the constant Mul, Add and batch norm nodes after `start`, and returns the last. */
 function foldScaling(layer: FloatLayer, start: Node, graph: Graph): Node {
-	let node = layer.kind === "norm" ? graph.after(start)[0] : start;
+	let node = layer.kind === "norm" ? graph.consumers(start)[0] : start;
 	for (;;) {
-		const [next, ...others] = graph.after(node);
+		const [next, ...others] = graph.consumers(node);
 		if (
 			others.length > 0 ||
 			!["Mul", "Add", "BatchNormalization"].includes(next.opType ?? "")
@@ -168,9 +138,9 @@ function foldScaling(layer: FloatLayer, start: Node, graph: Graph): Node {
 }
 
 function foldActivation(layer: FloatLayer, last: Node, graph: Graph): void {
-	const chain = [graph.after(last)[0]];
+	const chain = [graph.consumers(last)[0]];
 	while (chain.length < 6 && chain[chain.length - 1])
-		chain.push(graph.after(chain[chain.length - 1])[0]);
+		chain.push(graph.consumers(chain[chain.length - 1])[0]);
 	const steps = chain.map((node) => node?.opType).join(" ");
 
 	if (steps.startsWith("Relu")) layer.activation = "relu";

@@ -1,8 +1,8 @@
 import { prepareZXingModule } from "zxing-wasm/reader";
-import { engineFileUrl, exposeFinder } from "../finder.web";
+import { engineFileUrl, exposeEngine } from "../exposeEngine.web";
 import { readCodes } from "./readCodes";
 
-exposeFinder(
+exposeEngine(
 	prepareZXingModule({
 		// The default is a CDN.
 		overrides: { locateFile: engineFileUrl },

@@ -1,16 +1,16 @@
 import { type ReaderOptions, readBarcodes } from "zxing-wasm/reader";
 import type { CodeFinding } from "@/domain/findings";
 import { boxAround } from "@/domain/geometry";
-import { type Photo, type Pixels, pointInPhoto } from "../photo";
+import { type Photo, pointInPhoto, type RgbaImage } from "../photo";
 import { codeContent } from "./codeContent";
-import { type Pass, passesOver } from "./passes";
-import { type Reading, settleReadings } from "./readings";
+import { type Detection, mergeDetections } from "./detections";
+import { decodePasses, type Pass } from "./passes";
 
 type Formats = NonNullable<ReaderOptions["formats"]>;
 
 // ML Kit's formats and no others. Code 39 is the plain kind, since ZXing rewrites the values that
 // it takes for an extended or a pharmaceutical one.
-const BAR_FORMATS: Formats = [
+const LINEAR_FORMATS: Formats = [
 	"EAN13",
 	"EAN8",
 	"UPCA",
@@ -23,22 +23,22 @@ const BAR_FORMATS: Formats = [
 	"PDF417",
 ];
 const ALL_FORMATS: Formats = [
-	...BAR_FORMATS,
+	...LINEAR_FORMATS,
 	"QRCode",
 	"AztecCode",
 	"DataMatrix",
 ];
 
-function invert({ data }: Pixels): void {
+function invert({ data }: RgbaImage): void {
 	for (let at = 0; at < data.length; at++) if (at % 4 < 3) data[at] ^= 255;
 }
 
-async function readPass(photo: Photo, pass: Pass): Promise<Reading[]> {
+async function readPass(photo: Photo, pass: Pass): Promise<Detection[]> {
 	const view = photo.view(pass.region, pass.size, "white");
 	if (pass.inverted) invert(view);
 	const results = await readBarcodes(view as ImageData, {
-		formats: pass.barsOnly ? BAR_FORMATS : ALL_FORMATS,
-		tryInvert: !pass.barsOnly,
+		formats: pass.linearOnly ? LINEAR_FORMATS : ALL_FORMATS,
+		tryInvert: !pass.linearOnly,
 		textMode: "Plain",
 	});
 	return results
@@ -55,8 +55,8 @@ async function readPass(photo: Photo, pass: Pass): Promise<Reading[]> {
 }
 
 export async function readCodes(photo: Photo): Promise<CodeFinding[]> {
-	const readings: Reading[] = [];
-	for (const pass of passesOver(photo))
-		readings.push(...(await readPass(photo, pass)));
-	return settleReadings(readings);
+	const detections: Detection[] = [];
+	for (const pass of decodePasses(photo))
+		detections.push(...(await readPass(photo, pass)));
+	return mergeDetections(detections);
 }

@@ -18,9 +18,9 @@ const FACING_LID_POINTS = [
 	[5, 13],
 ] as const;
 
-/** The gap between the lids over the eye's width is about 0.11 when shut, 0.18 in a wink and 0.32 when open. */
-const EVEN_ODDS_GAP = 0.2;
-const GAP_PER_LOGIT = 0.025;
+/** The eye aspect ratio (lid gap over eye width) is about 0.11 when shut, 0.18 in a wink and 0.32 when open. */
+const OPEN_THRESHOLD = 0.2;
+const RATIO_PER_LOGIT = 0.025;
 
 export function eyeOpenProbability(
 	iris: GraphModel,
@@ -47,6 +47,6 @@ export function eyeOpenProbability(
 			values[a * 3] - values[b * 3],
 			values[a * 3 + 1] - values[b * 3 + 1],
 		);
-	const gap = Math.max(...FACING_LID_POINTS.map(span)) / span(CORNERS);
-	return sigmoid((gap - EVEN_ODDS_GAP) / GAP_PER_LOGIT);
+	const aspectRatio = Math.max(...FACING_LID_POINTS.map(span)) / span(CORNERS);
+	return sigmoid((aspectRatio - OPEN_THRESHOLD) / RATIO_PER_LOGIT);
 }

@@ -1,4 +1,4 @@
-import { exposeFinder } from "../finder.web";
+import { exposeEngine } from "../exposeEngine.web";
 import { loadGraph, startTensorflow } from "../tensorflow.web";
 import { loadWeights } from "../weights.web";
 import { type FaceModels, findFaces } from "./findFaces";
@@ -14,4 +14,4 @@ async function loadModels(): Promise<FaceModels> {
 	return { detector, mesh, iris, expression };
 }
 
-exposeFinder(loadModels(), findFaces);
+exposeEngine(loadModels(), findFaces);

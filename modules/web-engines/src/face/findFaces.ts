@@ -4,10 +4,14 @@ import type { FaceFinding } from "@/domain/findings";
 import type { Photo } from "../photo";
 import { eyeOpenProbability } from "./eyes";
 import { type EyeSide, headAngles } from "./landmarks";
-import { type LocatedFace, type Locators, locateFaces } from "./locateFaces";
+import {
+	type LocatedFace,
+	type LocatorModels,
+	locateFaces,
+} from "./locateFaces";
 import { smileProbability } from "./smile";
 
-export type FaceModels = Locators & {
+export type FaceModels = LocatorModels & {
 	iris: GraphModel;
 	expression: NamedTensorMap;
 };
@@ -15,8 +19,8 @@ export type FaceModels = Locators & {
 // In pixels of the face's side. Below these the models only guess.
 const MIN_SIDE_FOR_SMILE = 20;
 const MIN_SIDE_FOR_EYES = 30;
-/** From this many faces, each gets less time. */
-const CROWD = 12;
+/** From this many faces, each smile is judged on one crop instead of two, to bound the time. */
+const CROWD_SIZE = 12;
 
 function describe(
 	{ iris, expression }: FaceModels,
@@ -46,6 +50,6 @@ function describe(
 export function findFaces(models: FaceModels, photo: Photo): FaceFinding[] {
 	const faces = locateFaces(models, photo);
 	return faces.map((face) =>
-		describe(models, photo, face, faces.length >= CROWD),
+		describe(models, photo, face, faces.length >= CROWD_SIZE),
 	);
 }

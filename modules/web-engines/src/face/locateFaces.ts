@@ -11,51 +11,54 @@ import { type Landmark, squareAround } from "./landmarks";
 import { fitLandmarks } from "./mesh";
 import { searchTiles } from "./tiles";
 
-export type Locators = { detector: GraphModel; mesh: GraphModel };
+export type LocatorModels = { detector: GraphModel; mesh: GraphModel };
 
 /** The landmarks are null for a face that the mesh can't be fitted to, such as a full profile. */
 export type LocatedFace = FaceSquare & { landmarks: Landmark[] | null };
 
-const SURE_SCORE = 0.7;
-const SECOND_LOOK_SCORE = 0.6;
+const CONFIDENT_SCORE = 0.7;
+const REDETECT_SCORE = 0.6;
 /** The detector does best on an upright face about a quarter as wide as its view. */
-const SECOND_LOOK_MARGIN = 4;
+const REDETECT_MARGIN = 4;
 
 const bestFirst = (a: Candidate, b: Candidate) => b.score - a.score;
 
-function secondLook(
+function redetect(
 	detector: GraphModel,
 	photo: Photo,
 	face: FaceSquare,
 ): Candidate | undefined {
-	const tile = { ...face, ...square(face.side * SECOND_LOOK_MARGIN) };
+	const tile = { ...face, ...square(face.side * REDETECT_MARGIN) };
 	return detectCandidates(detector, photo, tile)
 		.sort(bestFirst)
-		.find((seen) => seen.score >= SECOND_LOOK_SCORE && isSameFace(seen, face));
+		.find((seen) => seen.score >= REDETECT_SCORE && isSameFace(seen, face));
 }
 
 function located(face: FaceSquare, landmarks: Landmark[] | null): LocatedFace {
 	return { ...(landmarks ? squareAround(landmarks) : face), landmarks };
 }
 
-/** A face needs two of three votes: a sure detection, a mesh that fits, and a second look. */
+/** A face needs two of three votes: a confident detection, a mesh that fits, and a detection in a close crop. */
 function confirm(
-	{ detector, mesh }: Locators,
+	{ detector, mesh }: LocatorModels,
 	photo: Photo,
 	candidate: Candidate,
 ): LocatedFace | null {
-	const isSure = candidate.score >= SURE_SCORE;
+	const isConfident = candidate.score >= CONFIDENT_SCORE;
 	const landmarks = fitLandmarks(mesh, photo, candidate);
-	if (isSure && landmarks) return located(candidate, landmarks);
-	if (!isSure && !landmarks) return null;
+	if (isConfident && landmarks) return located(candidate, landmarks);
+	if (!isConfident && !landmarks) return null;
 
-	const seen = secondLook(detector, photo, candidate);
+	const seen = redetect(detector, photo, candidate);
 	if (!seen) return null;
 	const refitted = fitLandmarks(mesh, photo, seen);
-	return isSure || refitted ? located(seen, refitted) : null;
+	return isConfident || refitted ? located(seen, refitted) : null;
 }
 
-export function locateFaces(models: Locators, photo: Photo): LocatedFace[] {
+export function locateFaces(
+	models: LocatorModels,
+	photo: Photo,
+): LocatedFace[] {
 	const candidates = searchTiles(photo)
 		.flatMap((tile) => detectCandidates(models.detector, photo, tile))
 		.sort(bestFirst);

@@ -10,8 +10,8 @@ const CHANNELS = rgbChannels(0, 255);
 /** The model was trained with a quarter of the face's size around it. */
 const MARGIN = 1.5;
 /** How sure the model must be that it was given a face, on the first fit and on the last. */
-const HINT_OF_FACE = 0.05;
-const FACE_PRESENT = 0.5;
+const MIN_ROUGH_PRESENCE = 0.05;
+const MIN_PRESENCE = 0.5;
 /** As a share of the face's side, and in radians. */
 const FRAMING_TOLERANCE = 0.12;
 
@@ -52,11 +52,11 @@ export function fitLandmarks(
 	face: FaceSquare,
 ): Landmark[] | null {
 	const rough = fitOnce(model, photo, face);
-	if (rough.presence < HINT_OF_FACE) return null;
+	if (rough.presence < MIN_ROUGH_PRESENCE) return null;
 	const framed = squareAround(rough.landmarks);
-	if (rough.presence >= FACE_PRESENT && isWellFramed(face, framed))
+	if (rough.presence >= MIN_PRESENCE && isWellFramed(face, framed))
 		return rough.landmarks;
 	// The first fit centres and levels the face better than the detector did.
 	const exact = fitOnce(model, photo, framed);
-	return exact.presence >= FACE_PRESENT ? exact.landmarks : null;
+	return exact.presence >= MIN_PRESENCE ? exact.landmarks : null;
 }

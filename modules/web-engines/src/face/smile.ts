@@ -1,25 +1,25 @@
 import * as tf from "@tensorflow/tfjs-core";
 import { type Channel, modelInput } from "../modelInput";
-import { type Photo, type Pixels, square } from "../photo";
+import { type Photo, type RgbaImage, square } from "../photo";
 import { type FaceSquare, sigmoid } from "./faceGeometry";
 
 // face-api.js's expression network, written out so that its library and the second copy of
 // TensorFlow inside it stay out of the worker.
 const INPUT = square(112);
 const CHANNELS: Channel[] = [
-	{ byte: 0, mean: 122.782, spread: 255 },
-	{ byte: 1, mean: 117.001, spread: 255 },
-	{ byte: 2, mean: 104.298, spread: 255 },
+	{ byte: 0, mean: 122.782, std: 255 },
+	{ byte: 1, mean: 117.001, std: 255 },
+	{ byte: 2, mean: 104.298, std: 255 },
 ];
 const BLOCKS = ["dense0", "dense1", "dense2", "dense3"];
 /** Its place among neutral, happy, sad, angry, fearful, disgusted and surprised. */
 const HAPPY = 1;
-/** A faint smile can swing either way with the crop, so two are averaged, but for a crowd. */
+/** A faint smile can swing either way with the crop, so two are averaged, except in a crowd. */
 const CROPS = [
 	{ share: 0.9, mirrored: false },
 	{ share: 1, mirrored: true },
 ];
-/** Left alone, the network says 0% or 100% of nearly every face. */
+/** Temperature scaling: without it, nearly every face gets 0% or 100%. */
 const TEMPERATURE = 2.5;
 
 function convolve(
@@ -52,7 +52,7 @@ function denseBlock(
 	return tf.relu(sum);
 }
 
-function happyLogOdds(weights: tf.NamedTensorMap, view: Pixels): number {
+function happyLogOdds(weights: tf.NamedTensorMap, view: RgbaImage): number {
 	const logits = tf.tidy(() => {
 		const features = BLOCKS.reduce(
 			(x, block) => denseBlock(weights, block, x),

@@ -1,9 +1,9 @@
-import { exposeFinder } from "../finder.web";
+import { exposeEngine } from "../exposeEngine.web";
 import { startTensorflow } from "../tensorflow.web";
 import { loadWeights } from "../weights.web";
 import { findLabels } from "./findLabels";
 
-exposeFinder(
+exposeEngine(
 	startTensorflow().then(() => loadWeights("nanodet")),
 	findLabels,
 );

@@ -1,6 +1,6 @@
 import * as tf from "@tensorflow/tfjs-core";
 import { type Channel, modelInput } from "../modelInput";
-import type { Pixels } from "../photo";
+import type { RgbaImage } from "../photo";
 import { THINGS } from "./things";
 
 // NanoDet-g, written out layer by layer. The published graph takes only 416 x 416 and transposes
@@ -10,9 +10,9 @@ import { THINGS } from "./things";
 export const COARSEST_STRIDE = 32;
 
 const BGR: Channel[] = [
-	{ byte: 2, mean: 103.53, spread: 57.375 },
-	{ byte: 1, mean: 116.28, spread: 57.12 },
-	{ byte: 0, mean: 123.675, spread: 58.395 },
+	{ byte: 2, mean: 103.53, std: 57.375 },
+	{ byte: 1, mean: 116.28, std: 57.12 },
+	{ byte: 0, mean: 123.675, std: 58.395 },
 ];
 
 // The weights are numbered in the order that the layers run, but for the heads' biases.
@@ -39,7 +39,7 @@ function addResized(target: tf.Tensor4D, source: tf.Tensor4D): tf.Tensor4D {
 /** For one place in the view after another, a score from 0 to 1 for each of `THINGS`. */
 export function scorePlaces(
 	weights: tf.NamedTensorMap,
-	view: Pixels,
+	view: RgbaImage,
 ): Float32Array {
 	let layer = 0;
 

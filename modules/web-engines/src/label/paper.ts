@@ -1,4 +1,4 @@
-import type { Pixels } from "../photo";
+import type { RgbaImage } from "../photo";
 import type { Thing } from "./things";
 
 /** The model knows no paper, and takes a printed page for one of these. */
@@ -8,7 +8,7 @@ const MIN_PAPER_LEVEL = 128;
 const MIN_PAPER_SHARE = 0.85;
 
 /** In a small view print blurs to light grey, while a laptop or a book's cover stays dark or coloured. */
-export function looksLikePage({ data, width, height }: Pixels): boolean {
+export function looksLikePage({ data, width, height }: RgbaImage): boolean {
 	let paper = 0;
 	for (let at = 0; at < data.length; at += 4)
 		if (Math.min(data[at], data[at + 1], data[at + 2]) >= MIN_PAPER_LEVEL)

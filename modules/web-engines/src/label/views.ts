@@ -1,5 +1,5 @@
 import { clamp, type Size } from "@/domain/geometry";
-import { type Photo, type Pixels, wholeOf } from "../photo";
+import { type Photo, type RgbaImage, wholeOf } from "../photo";
 import { COARSEST_STRIDE } from "./nanoDet";
 
 /**
@@ -23,7 +23,7 @@ function viewSize({ width, height }: Size, side: number): Size {
 }
 
 /** The whole photo several times over, smallest first. */
-export function viewsOf(photo: Photo): Pixels[] {
+export function viewsOf(photo: Photo): RgbaImage[] {
 	return VIEWS.map(({ side, mirrored }) =>
 		photo.view({ ...wholeOf(photo), mirrored }, viewSize(photo, side)),
 	);

@@ -1,14 +1,14 @@
 import { expose } from "comlink";
 import type { Photo } from "./photo";
 import { openPhoto } from "./photo.web";
-import type { Finder } from "./workerEngine.web";
+import type { EngineWorker } from "./workerEngine.web";
 
 /** The worker's side of `workerEngine`. Loading begins as soon as the worker starts. */
-export function exposeFinder<Model, Finding>(
+export function exposeEngine<Model, Finding>(
 	loading: Promise<Model>,
-	search: (model: Model, photo: Photo) => Finding[] | Promise<Finding[]>,
+	find: (model: Model, photo: Photo) => Finding[] | Promise<Finding[]>,
 ): void {
-	const finder: Finder<Finding> = {
+	const api: EngineWorker<Finding> = {
 		async load() {
 			await loading;
 		},
@@ -16,13 +16,13 @@ export function exposeFinder<Model, Finding>(
 			const model = await loading;
 			const photo = await openPhoto(image);
 			try {
-				return await search(model, photo);
+				return await find(model, photo);
 			} finally {
 				photo.close();
 			}
 		},
 	};
-	expose(finder);
+	expose(api);
 }
 
 /** The build puts every model file beside the workers. */

@@ -1,23 +1,23 @@
-import { type Reading, settleReadings } from "./readings";
+import { type Detection, mergeDetections } from "./detections";
 
-const book: Reading = {
+const book: Detection = {
 	format: "ean13",
 	value: "9781234567897",
 	box: [10, 10, 200, 80],
 	scanLines: 60,
 };
-const valuesOf = (readings: Reading[]) =>
-	settleReadings(readings).map(({ value }) => value);
+const valuesOf = (detections: Detection[]) =>
+	mergeDetections(detections).map(({ value }) => value);
 
 test("a code read in several passes is one finding, with its fullest box", () => {
-	const sliver: Reading = { ...book, box: [10, 40, 200, 5], scanLines: 3 };
-	expect(settleReadings([sliver, book])).toEqual([
+	const sliver: Detection = { ...book, box: [10, 40, 200, 5], scanLines: 3 };
+	expect(mergeDetections([sliver, book])).toEqual([
 		{ format: "ean13", value: book.value, box: book.box },
 	]);
 });
 
-test("a weak reading is dropped on top of a stronger code and kept elsewhere", () => {
-	const weak: Reading = {
+test("a weak detection is dropped on top of a stronger code and kept elsewhere", () => {
+	const weak: Detection = {
 		format: "upce",
 		value: "01234565",
 		box: [10, 70, 90, 9],
@@ -34,7 +34,7 @@ test("two lines are not enough unless another pass agrees", () => {
 });
 
 test("binary codes are told apart by where they are", () => {
-	const binary: Reading = {
+	const binary: Detection = {
 		format: "qr",
 		value: null,
 		box: [0, 0, 50, 50],
