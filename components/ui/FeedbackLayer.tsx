@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/config/i18n";
 import { palette, RADIUS, space } from "@/constants/theme";
@@ -7,26 +8,36 @@ import { AppText } from "./AppText";
 import { Pill } from "./buttons";
 import { layout } from "./layout";
 import { Dialog } from "./Panel";
+import { TapShield } from "./tapGuard";
+
+const ABOVE_BAR = 76;
 
 /** The notice and the question that any part of the app may raise. */
 export function FeedbackLayer() {
 	const { notice, question } = useFeedback();
-	const { top } = useSafeAreaInsets();
+	const { bottom } = useSafeAreaInsets();
 	return (
 		<>
-			{/* At the top, where the keyboard can't cover it. */}
-			<View
-				role="status"
-				style={[styles.noticePlace, layout.untouchable, { top: top + 60 }]}
+			<TapShield />
+			{/* Above the action bar and the keyboard, away from the fields and warnings at the top. */}
+			<KeyboardStickyView
+				offset={{ opened: bottom }}
+				style={[
+					styles.noticePlace,
+					layout.untouchable,
+					{ bottom: bottom + ABOVE_BAR },
+				]}
 			>
-				{notice && (
-					<View style={styles.notice}>
-						<AppText centred style={{ color: palette.ground }}>
-							{notice}
-						</AppText>
-					</View>
-				)}
-			</View>
+				<View role="status" style={layout.centre}>
+					{notice && (
+						<View style={styles.notice}>
+							<AppText centred style={{ color: palette.ground }}>
+								{notice}
+							</AppText>
+						</View>
+					)}
+				</View>
+			</KeyboardStickyView>
 			{question && (
 				<Dialog title={question.title} onDismiss={() => question.answer(false)}>
 					{question.body && <AppText tone="muted">{question.body}</AppText>}
@@ -65,16 +76,13 @@ const styles = StyleSheet.create({
 		position: "absolute",
 		left: space.l,
 		right: space.l,
-		alignItems: "center",
 	},
 	notice: {
-		// Wide enough to hide the line beneath it, and not to cut that line in two.
-		minWidth: 220,
 		maxWidth: "100%",
 		backgroundColor: palette.text,
 		borderRadius: RADIUS,
 		paddingHorizontal: space.l,
-		paddingVertical: 12,
+		paddingVertical: space.s,
 	},
 	quote: {
 		maxHeight: 240,

@@ -11,6 +11,7 @@ import { palette, space, TARGET, typeScale } from "@/constants/theme";
 import type { Refusal } from "@/domain/typedInput";
 import { refusalMessage } from "@/i18n/messages";
 import { AlertText, AppText } from "./AppText";
+import { forgetTap } from "./tapGuard";
 
 export type FieldProps = TextInputProps & {
 	ref?: Ref<TextInput>;
@@ -47,6 +48,7 @@ export function Field({
 				keyboardAppearance="dark"
 				autoComplete="off"
 				{...input}
+				onChange={forgetTap}
 				style={[
 					styles.input,
 					input.multiline && styles.multiline,

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
@@ -15,6 +15,7 @@ import { AppText } from "./AppText";
 import { RoundAction } from "./buttons";
 import { ArrowLeft } from "./icons";
 import { layout } from "./layout";
+import { raiseTapShield } from "./tapGuard";
 
 type FrameProps = {
 	/** Without a title there is no header. */
@@ -37,6 +38,7 @@ export function Frame({
 	const navigation = useNavigation();
 	const { bottom } = useSafeAreaInsets();
 	const [barHeight, setBarHeight] = useState(0);
+	useFocusEffect(raiseTapShield);
 	return (
 		<SafeAreaView style={layout.ground}>
 			<View role="main" style={[layout.fill, layout.column]}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useLayoutEffect } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette, RADIUS, space } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { layout } from "./layout";
+import { raiseTapShield, TapShield, useTapGuard } from "./tapGuard";
 
 export type PanelProps = {
 	title: string;
@@ -15,6 +16,8 @@ export type PanelProps = {
 
 export function PanelBody({ title, onDismiss, children }: PanelProps) {
 	const { top, bottom } = useSafeAreaInsets();
+	const scrim = useTapGuard(title, true);
+	useLayoutEffect(raiseTapShield, []);
 	return (
 		<KeyboardAvoidingView
 			behavior="padding"
@@ -24,7 +27,8 @@ export function PanelBody({ title, onDismiss, children }: PanelProps) {
 				aria-hidden
 				style={StyleSheet.absoluteFill}
 				onStartShouldSetResponder={() => true}
-				onResponderRelease={onDismiss}
+				onResponderGrant={scrim.touch}
+				onResponderRelease={(event) => scrim.accepts(event) && onDismiss()}
 			/>
 			<Animated.View
 				entering={FadeIn.duration(120)}
@@ -44,6 +48,7 @@ export function PanelBody({ title, onDismiss, children }: PanelProps) {
 					{children}
 				</ScrollView>
 			</Animated.View>
+			<TapShield />
 		</KeyboardAvoidingView>
 	);
 }

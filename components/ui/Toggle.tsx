@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { palette, TARGET } from "@/constants/theme";
 import { AppText } from "./AppText";
+import { Tappable } from "./buttons";
 import { layout } from "./layout";
 import { pressOnSpace } from "./pressOnSpace";
 
@@ -15,22 +16,19 @@ export function Toggle({
 }) {
 	const flip = () => onChange(!value);
 	return (
-		<Pressable
+		<Tappable
 			role="switch"
-			aria-label={label}
+			label={label}
 			aria-checked={value}
 			onPress={flip}
 			{...pressOnSpace(flip)}
-			style={({ pressed }) => [
-				layout.row,
-				{ minHeight: TARGET, opacity: pressed ? 0.7 : 1 },
-			]}
+			style={[layout.row, { minHeight: TARGET }]}
 		>
 			<AppText style={layout.fill}>{label}</AppText>
 			<View style={[styles.track, value && styles.on]}>
 				<View style={styles.thumb} />
 			</View>
-		</Pressable>
+		</Tappable>
 	);
 }
 

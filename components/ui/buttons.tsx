@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import {
 	ActivityIndicator,
 	Pressable,
+	type PressableProps,
 	type StyleProp,
 	StyleSheet,
 	type ViewStyle,
@@ -10,25 +11,35 @@ import { useReducedMotion } from "react-native-reanimated";
 import { palette, RADIUS, space, TARGET } from "@/constants/theme";
 import { AppText } from "./AppText";
 import type { LucideIcon } from "./icons";
+import { KEEP_FOCUS } from "./keepFocus";
 import { LineIcon } from "./LineIcon";
+import { useTapGuard } from "./tapGuard";
 
-type Common = {
+type Common = Omit<PressableProps, "onPress" | "style" | "children"> & {
 	label: string;
 	onPress(): void;
 	disabled?: boolean;
 	selected?: boolean;
+	/** For an action that stays under the finger yet must not run twice. */
+	actsOnce?: boolean;
+	/** Pressing it leaves the focus in the field that has it. */
+	keepsFocus?: boolean;
 	style?: StyleProp<ViewStyle>;
 };
 
 export function Tappable({
 	label,
 	onPress,
+	onPressIn,
 	disabled,
 	selected,
+	actsOnce,
+	keepsFocus,
 	style,
-	children,
+	...rest
 }: Common & { children?: ReactNode }) {
 	const still = useReducedMotion();
+	const guard = useTapGuard(label, actsOnce);
 	return (
 		<Pressable
 			role="button"
@@ -36,16 +47,20 @@ export function Tappable({
 			aria-pressed={selected}
 			accessibilityState={{ selected, disabled }}
 			disabled={disabled}
-			onPress={() => onPress()}
+			{...(keepsFocus && KEEP_FOCUS)}
+			{...rest}
+			onPressIn={(event) => {
+				guard.touch(event);
+				onPressIn?.(event);
+			}}
+			onPress={(event) => guard.accepts(event) && onPress()}
 			style={({ pressed }) => [
 				style,
 				pressed && styles.pressed,
 				pressed && !still && styles.sunk,
 				disabled && styles.disabled,
 			]}
-		>
-			{children}
-		</Pressable>
+		/>
 	);
 }
 
