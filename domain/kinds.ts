@@ -1,3 +1,4 @@
+import { t } from "@/config/i18n";
 import { codeLine, revertCodes } from "./codes";
 import { faceLine } from "./faces";
 import {
@@ -8,6 +9,7 @@ import {
 	shownLabels,
 } from "./labels";
 import type { Results, ScanKind } from "./scan";
+import { revertText } from "./text/edits";
 import { isBlank, type Refusal } from "./typedInput";
 
 type KindRules<Result> = {
@@ -39,11 +41,7 @@ export const KIND_RULES: { [Kind in ScanKind]: KindRules<Results[Kind]> } = {
 		isEmpty: ({ fullText }) => isBlank(fullText),
 		savesEmpty: true,
 		isEdited: ({ fullText, originalText }) => fullText !== originalText,
-		revert: (result) => ({
-			...result,
-			fullText: result.originalText,
-			joins: null,
-		}),
+		revert: revertText,
 		afterRescan: (_, fresh) => fresh,
 	},
 	label: {
@@ -79,7 +77,14 @@ export const KIND_RULES: { [Kind in ScanKind]: KindRules<Results[Kind]> } = {
 	},
 	code: {
 		shareText: ({ codes }) => codes.map(codeLine).join("\n"),
-		searchText: ({ codes }) => codes.map(codeLine).join("\n"),
+		searchText: ({ codes }) =>
+			codes
+				.flatMap((code) => [
+					codeLine(code),
+					// As the screen names them: "EAN-13", "Wi-Fi".
+					`${t(`code.format.${code.format}`)} · ${t(`code.type.${code.valueType}`)}: ${code.rawValue}`,
+				])
+				.join("\n"),
 		isEmpty: ({ codes }) => codes.length === 0,
 		savesEmpty: false,
 		isEdited: ({ codes }) => codes.some(({ edited }) => edited),

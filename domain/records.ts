@@ -1,4 +1,5 @@
-import { FORMAT_VERSION, type Scan, scanSchema } from "./scan";
+import { parseScan } from "./migrations";
+import { FORMAT_VERSION, type Scan } from "./scan";
 
 /** Why a stored record can't be opened. Either way it is kept as it is. */
 export type RecordProblem = "damaged" | "newer";
@@ -15,6 +16,6 @@ export function readRecord(id: string, stored: string): Scan | RecordProblem {
 	const record = parseJson(stored) as { version?: unknown } | null | undefined;
 	if (typeof record?.version === "number" && record.version > FORMAT_VERSION)
 		return "newer";
-	const { data } = scanSchema.safeParse(record);
-	return data?.id === id ? data : "damaged";
+	const scan = parseScan(record);
+	return scan?.id === id ? scan : "damaged";
 }

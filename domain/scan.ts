@@ -4,7 +4,7 @@ import { CODE_FORMATS } from "./findings";
 // zod otherwise compiles with `new Function`, which the browser app's security policy forbids.
 z.config({ jitless: true });
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const SCAN_KINDS = ["text", "face", "label", "code"] as const;
 export type ScanKind = (typeof SCAN_KINDS)[number];
@@ -22,15 +22,40 @@ const box = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 const probability = z.number().min(0).max(1);
 const angle = z.number().min(-180).max(180);
 
-const textResult = z.object({
+const point = z.object({ x: z.number(), y: z.number() });
+const corners = z.tuple([point, point, point, point]);
+const range = z.tuple([z.int().min(0), z.int().min(0)]);
+
+// A `range` lies in `fullText` and moves with every edit. An `originalRange` lies in `originalText`.
+const lineItem = z.object({
+	block: z.int().min(0),
+	corners,
+	/** Null once the line's text has been removed. */
+	range: range.nullable(),
+	originalRange: range,
+});
+
+/** A place that deserves a look, until it is edited or passed. */
+const mark = z.object({ range, originalRange: range, checked: z.boolean() });
+
+/** Where Join lines put `now` in place of `was`. */
+const join = z.object({ at: z.int(), now: z.string(), was: z.string() });
+
+export const textFields = z.object({
 	fullText: z.string(),
 	originalText: z.string(),
 	blocks: z.array(z.object({ text: z.string(), box })),
-	/** Where Join lines put `now` in place of `was`, or null while it is off. */
-	joins: z
-		.array(z.object({ at: z.int(), now: z.string(), was: z.string() }))
-		.nullable(),
+	lines: z.array(lineItem),
+	doubts: z.array(mark),
+	/** Print that was seen but not read. Its range is empty, where its text would belong. */
+	unread: z.array(mark.extend({ corners })),
+	/** Null while Join lines is off. */
+	joins: z.array(join).nullable(),
 });
+
+const textResult = textFields.refine(({ blocks, lines }) =>
+	lines.every(({ block }) => block < blocks.length),
+);
 
 const labelItem = z.object({
 	id: z.string(),
@@ -121,6 +146,9 @@ export const scanSchema = z.discriminatedUnion("kind", [
 ]);
 
 export type TextResult = z.infer<typeof textResult>;
+export type LineItem = z.infer<typeof lineItem>;
+export type Mark = z.infer<typeof mark>;
+export type Join = z.infer<typeof join>;
 export type LabelItem = z.infer<typeof labelItem>;
 export type LabelResult = z.infer<typeof labelResult>;
 export type FaceItem = z.infer<typeof faceItem>;

@@ -52,7 +52,8 @@ export const isHome = () => shows("Everything stays on this device.");
 export async function tap(...names: (string | RegExp)[]): Promise<void> {
 	for (const name of names) {
 		fireEvent.press(action(name));
-		await pass();
+		// Source Picker waits for the system's picker to leave.
+		await pass(name === "Gallery" ? 600 : undefined);
 	}
 }
 

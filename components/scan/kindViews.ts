@@ -1,7 +1,8 @@
 import type { ComponentType } from "react";
 import type { Box, Point } from "@/domain/geometry";
+import { nearestBox } from "@/domain/photo/tiltedBox";
 import type { Results, ScanKind } from "@/domain/scan";
-import { blockTextAt } from "@/domain/text/blocks";
+import { blockOutlines, textOfBlock } from "@/domain/text/blocks";
 import { CodeEditor } from "../code/CodeEditor";
 import { FaceEditor } from "../face/FaceEditor";
 import { LabelEditor } from "../label/LabelEditor";
@@ -29,7 +30,10 @@ export const KIND_VIEWS: { [Kind in ScanKind]: KindView<Kind> } = {
 		Editor: TextEditor,
 		Tools: TextTools,
 		boxes: ({ blocks }) => boxesOf(blocks),
-		textAt: blockTextAt,
+		textAt(result, tap, reach) {
+			const block = nearestBox(blockOutlines(result), tap, reach);
+			return block === undefined ? undefined : textOfBlock(result, block);
+		},
 		readsLive: true,
 	},
 	label: { icon: Tags, Editor: LabelEditor, boxes: () => [] },

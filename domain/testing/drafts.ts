@@ -1,5 +1,8 @@
+import type { TextRange } from "../findings";
+import { boxAround, cornersOf } from "../geometry";
 import { draftOf, type OpenScan } from "../openScan";
 import type { Results, ScanKind, TextResult } from "../scan";
+import { resultOfLayout } from "../text/result";
 
 export const SAMPLE_IMAGE = {
 	uri: "file:///photo.jpg",
@@ -12,7 +15,43 @@ export function sampleId(serial: number): string {
 }
 
 export function sampleText(fullText: string): TextResult {
-	return { fullText, originalText: fullText, blocks: [], joins: null };
+	return {
+		fullText,
+		originalText: fullText,
+		blocks: [],
+		lines: [],
+		doubts: [],
+		unread: [],
+		joins: null,
+	};
+}
+
+/** Blocks of lines 30 px apart, each letter 10 px wide. */
+export function samplePage(
+	texts: string[],
+	fullText = texts.join("\n\n"),
+): TextResult {
+	let [end, top] = [0, 0];
+	const lines = texts.flatMap((text, block) =>
+		text.split("\n").map((row) => {
+			const start = fullText.indexOf(row, end);
+			end = start + row.length;
+			top += 30;
+			const range: TextRange = [start, end];
+			return {
+				block,
+				corners: cornersOf([0, top, 10 * row.length, 20]),
+				range,
+			};
+		}),
+	);
+	const blocks = texts.map((text, block) => ({
+		text,
+		box: boxAround(
+			lines.flatMap((line) => (line.block === block ? line.corners : [])),
+		),
+	}));
+	return resultOfLayout({ fullText, blocks, lines, doubts: [], unread: [] });
 }
 
 /** A higher serial number gives a newer scan. */

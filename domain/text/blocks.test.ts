@@ -1,26 +1,33 @@
 import fc from "fast-check";
-import { sampleText } from "../testing/drafts";
-import { blockTextAt } from "./blocks";
-import { editText, toggleJoin } from "./edits";
+import { cornersOf } from "../geometry";
+import { nearestBox } from "../photo/tiltedBox";
+import { samplePage } from "../testing/drafts";
+import { blockOutlines, textOfBlock } from "./blocks";
+import { editText, revertText, toggleJoin } from "./edits";
 
 const WRAPPED =
 	"The committee met on Monday to hear the infor-\nmation that had been gathered over the course of\nthe winter.";
 
-/** Blocks 100 px apart, from the top down. */
-const pageOf = (texts) => ({
-	...sampleText(texts.join("\n\n")),
-	blocks: texts.map((text, at) => ({ text, box: [0, 100 * at, 200, 50] })),
-});
 const tapEach = (result) =>
-	result.blocks.map((_, at) => blockTextAt(result, { x: 5, y: 100 * at }, 10));
+	result.blocks.map((_, block) => textOfBlock(result, block));
+
+function blockTextAt(result, point, reach) {
+	const block = nearestBox(blockOutlines(result), point, reach);
+	return block === undefined ? undefined : textOfBlock(result, block);
+}
 
 describe("a tap", () => {
+	const page = samplePage([WRAPPED, "Stamp"]);
+	const boxes = [
+		[0, 0, 200, 200],
+		[50, 50, 20, 20],
+	];
 	const result = {
-		...sampleText(`${WRAPPED}\n\nStamp`),
-		blocks: [
-			{ text: WRAPPED, box: [0, 0, 200, 200] },
-			{ text: "Stamp", box: [50, 50, 20, 20] },
-		],
+		...page,
+		lines: page.lines.map((line) => ({
+			...line,
+			corners: cornersOf(boxes[line.block]),
+		})),
 	};
 
 	test("gives the smallest block under the finger", () => {
@@ -40,7 +47,7 @@ describe("a tap", () => {
 });
 
 describe("after an edit, a tap gives", () => {
-	const page = pageOf(["ST0P", "Pay at the klosk", "Open till ten"]);
+	const page = samplePage(["ST0P", "Pay at the klosk", "Open till ten"]);
 
 	test.each([
 		[
@@ -59,19 +66,19 @@ describe("after an edit, a tap gives", () => {
 			["ST0P", "Pay at the klosk", "Open till ten"],
 		],
 		[
-			"a deleted block as it was recognized",
+			"nothing for a deleted block",
 			"ST0P\n\nOpen till ten",
-			["ST0P", "Pay at the klosk", "Open till ten"],
+			["ST0P", "", "Open till ten"],
 		],
 		[
 			"a correction whose neighbours were deleted",
 			"Pay at the kiosk",
-			["ST0P", "Pay at the kiosk", "Open till ten"],
+			["", "Pay at the kiosk", ""],
 		],
 		[
 			"a correction beside a new note",
 			"Pay at the kiosk\n\nMy note\n\nOpen till ten",
-			["ST0P", "Pay at the kiosk", "Open till ten"],
+			["", "Pay at the kiosk", "Open till ten"],
 		],
 		[
 			"both halves of a block that was split",
@@ -88,25 +95,79 @@ describe("after an edit, a tap gives", () => {
 	});
 
 	test("never a similar block in place of a deleted one", () => {
-		const prices = pageOf(["Large tea 2.40", "Large tea 2.90"]);
+		const prices = samplePage(["Large tea 2.40", "Large tea 2.90"]);
 		expect(tapEach(editText(prices, "Large tea 2.90"))).toEqual([
-			"Large tea 2.40",
+			"",
 			"Large tea 2.90",
 		]);
 	});
 
 	test("no neighbour whose first word merely recurs in the block", () => {
-		const song = pageOf(["We row on and on, we row", "0n to the far quay"]);
+		const song = samplePage(["We row on and on, we row", "0n to the far quay"]);
 		const corrected = ["We row on and on, we row", "On to the far quay"];
 		expect(tapEach(editText(song, corrected.join("\n\n")))).toEqual(corrected);
 	});
 
 	test("no piece of an unrelated text", () => {
 		const rewritten = editText(
-			pageOf(["Pay at the klosk", "Open till ten"]),
-			"A b c d e\n\nf g h i",
+			samplePage(["Pay at the klosk", "Open till ten"]),
+			"Feed the cat and water all of our plants",
 		);
-		expect(tapEach(rewritten)).toEqual(["Pay at the klosk", "Open till ten"]);
+		expect(tapEach(rewritten)).toEqual(["", ""]);
+	});
+
+	test("what was typed where the block was backspaced away", () => {
+		const withCard = (card) => `Paid by\n\n${card}\n\nThanks`;
+		let result = samplePage(["Paid by", "4111 1111", "Thanks"]);
+		for (const card of ["4111 ", "4", "", "[", "[removed]"])
+			result = editText(result, withCard(card));
+		expect(tapEach(result)).toEqual(["Paid by", "[removed]", "Thanks"]);
+	});
+
+	test("nothing for the one of two twins that the caret removed", () => {
+		const twins = samplePage(["Tea", "Tea", "Cake"]);
+		expect(tapEach(editText(twins, "Tea\n\nCake", 0))).toEqual([
+			"",
+			"Tea",
+			"Cake",
+		]);
+		expect(tapEach(editText(twins, "Tea\n\nCake", 5))).toEqual([
+			"Tea",
+			"",
+			"Cake",
+		]);
+	});
+
+	test.each([
+		[
+			"cut and pasted elsewhere",
+			[
+				"Fares\n\nDogs go free",
+				"Fares\n\nDogs go free\n\nAdults 5\nChildren 2",
+			],
+		],
+		[
+			"deleted and brought back",
+			[
+				"Fares\n\n\n\nDogs go free",
+				"Fares\n\nAdults 5\nChildren 2\n\nDogs go free",
+			],
+		],
+		[
+			"cleared with all the rest and brought back",
+			["", "Fares\n\nAdults 5\nChildren 2\n\nDogs go free"],
+		],
+	])("a block that was %s", (_, texts) => {
+		const blocks = ["Fares", "Adults 5\nChildren 2", "Dogs go free"];
+		const edited = texts.reduce(
+			(result, text) => editText(result, text),
+			samplePage(blocks),
+		);
+		expect(tapEach(edited)).toEqual(blocks);
+	});
+
+	test("every block again once the edit is reverted", () => {
+		expect(revertText(editText(page, "Gone"))).toEqual(page);
 	});
 });
 
@@ -117,11 +178,7 @@ describe("in a paragraph that runs on through columns, a tap gives", () => {
 		"station in time for the noon train south.",
 	];
 	const textOf = (texts) => `Timetable\n\n${texts.join("\n")}\n\nFares`;
-	const page = {
-		...pageOf(["Timetable", ...parts, "Fares"]),
-		fullText: textOf(parts),
-		originalText: textOf(parts),
-	};
+	const page = samplePage(["Timetable", ...parts, "Fares"], textOf(parts));
 	const tapParts = (result) => tapEach(result).slice(1, -1);
 
 	test("each column's part alone", () => {
@@ -146,9 +203,9 @@ describe("in a paragraph that runs on through columns, a tap gives", () => {
 		);
 	});
 
-	test.each([0, 1, 2])("deleted part %i as it was recognized", (which) => {
+	test.each([0, 1, 2])("nothing for deleted part %i", (which) => {
 		const edited = editText(page, textOf(parts.toSpliced(which, 1)));
-		expect(tapParts(edited)).toEqual(parts);
+		expect(tapParts(edited)).toEqual(parts.with(which, ""));
 	});
 });
 
@@ -172,7 +229,7 @@ test("a corrected letter shows in its own block and no other, even among twins",
 						: text,
 				);
 				expect(
-					tapEach(editText(pageOf(blocks), corrected.join("\n\n"))),
+					tapEach(editText(samplePage(blocks), corrected.join("\n\n"))),
 				).toEqual(corrected);
 			},
 		),
@@ -192,7 +249,7 @@ test("moving blank lines about never changes which words a tap gives", () => {
 	fc.assert(
 		fc.property(fc.tuple(...words.map(() => gap)), (gaps) => {
 			const edited = words.map((word, at) => word + gaps[at]).join("");
-			const tapped = tapEach(editText(pageOf(blocks), edited));
+			const tapped = tapEach(editText(samplePage(blocks), edited));
 			expect(tapped.map((text) => text.replace(/\s+/g, " "))).toEqual(blocks);
 		}),
 		{ seed: 7, numRuns: 300 },

@@ -119,8 +119,34 @@ test("a recognized result starts unjoined, with its boxes inside the image", () 
 			[{ text: "Exit here", corners: cornersOf([-5, 10, 200, 20]) }],
 			{ width: 100, height: 100 },
 		),
-	).toEqual({
-		...sampleText("Exit here"),
+	).toMatchObject({
+		fullText: "Exit here",
+		joins: null,
 		blocks: [{ text: "Exit here", box: [0, 10, 100, 20] }],
+		lines: [{ block: 0, range: [0, 9] }],
 	});
+});
+
+test("a mended word that is backspaced over and retyped leaves no stray hyphen", () => {
+	let result = toggleJoin(sampleText(WRAPPED));
+	for (const word of ["informatio", "informa", "infor", "inf", "", "n", "news"])
+		result = editText(result, JOINED.replace("information", word));
+	expect(toggleJoin(result).fullText).toBe(
+		WRAPPED.replace("infor-\nmation", "news"),
+	);
+});
+
+test("pasting other text over everything turns Join lines off", () => {
+	const pasted = editText(
+		toggleJoin(sampleText(WRAPPED)),
+		"Buy milk\nand eggs",
+	);
+	expect(pasted.joins).toBeNull();
+});
+
+test("pasting a corrected copy over everything can still be parted", () => {
+	const correct = (text) =>
+		text.replace("The", "Our").replace("winter.", "year!");
+	const pasted = editText(toggleJoin(sampleText(WRAPPED)), correct(JOINED));
+	expect(toggleJoin(pasted).fullText).toBe(correct(WRAPPED));
 });

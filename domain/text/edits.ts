@@ -1,22 +1,19 @@
 import type { TextLine } from "../findings";
 import { boxWithin, type Size } from "../geometry";
-import type { TextResult } from "../scan";
+import type { Join, Mark, TextResult } from "../scan";
 import { joinLines } from "./joinLines";
 import { layOutText } from "./layout";
-
-type Join = NonNullable<TextResult["joins"]>[number];
+import { spliceSpacing, spliceTyped } from "./ranges";
+import { resultOfLayout } from "./result";
+import { type Splice, splicesBetween } from "./splices";
 
 export function textResultOf(lines: TextLine[], image: Size): TextResult {
-	const { fullText, blocks } = layOutText(lines);
-	return {
-		fullText,
-		originalText: fullText,
-		blocks: blocks.map(({ text, box }) => ({
-			text,
-			box: boxWithin(box, image),
-		})),
-		joins: null,
-	};
+	const layout = layOutText(lines);
+	const blocks = layout.blocks.map(({ text, box }) => ({
+		text,
+		box: boxWithin(box, image),
+	}));
+	return resultOfLayout({ ...layout, blocks });
 }
 
 /** Joining only takes away spacing and hyphens and puts in spaces, so one pass finds each change. */
@@ -37,50 +34,53 @@ function joinsBetween(before: string, after: string): Join[] {
 	return joins;
 }
 
+export function splicesUndoing(joins: Join[]): Splice[] {
+	return joins.map(({ at, now, was }) => ({
+		from: at,
+		to: at + now.length,
+		insert: was,
+	}));
+}
+
+export function applyJoins(result: TextResult, joins: Join[]): TextResult {
+	let shift = 0;
+	const splices = joins.map(({ at, now, was }) => {
+		const from = at + shift;
+		shift += was.length - now.length;
+		return { from, to: from + was.length, insert: now };
+	});
+	return { ...spliceSpacing(result, splices), joins };
+}
+
 /** Joins the lines, or parts them again. Whatever was typed in between stays. */
 export function toggleJoin(result: TextResult): TextResult {
 	const { fullText, joins } = result;
-	if (!joins) {
-		const joined = joinLines(fullText);
-		return {
-			...result,
-			fullText: joined,
-			joins: joinsBetween(fullText, joined),
-		};
-	}
-	let parted = "";
-	let copied = 0;
-	for (const { at, now, was } of joins) {
-		parted += fullText.slice(copied, at) + was;
-		copied = at + now.length;
-	}
-	return { ...result, fullText: parted + fullText.slice(copied), joins: null };
+	return joins
+		? { ...spliceSpacing(result, splicesUndoing(joins)), joins: null }
+		: applyJoins(result, joinsBetween(fullText, joinLines(fullText)));
 }
 
-/** Moves the joins along with the text, and forgets those that the edit touched. */
-function joinsAfterEdit(joins: Join[], before: string, after: string): Join[] {
-	const shorter = Math.min(before.length, after.length);
-	let head = 0;
-	while (head < shorter && before[head] === after[head]) head++;
-	let tail = 0;
-	while (
-		tail < shorter - head &&
-		before[before.length - 1 - tail] === after[after.length - 1 - tail]
-	)
-		tail++;
-	return joins.flatMap((join) => {
-		if (join.at + join.now.length <= head) return [join];
-		return join.at >= before.length - tail
-			? [{ ...join, at: join.at + after.length - before.length }]
-			: [];
+/** `caret` is where the selection began, if that is known. */
+export function editText(
+	result: TextResult,
+	fullText: string,
+	caret?: number,
+): TextResult {
+	return spliceTyped(result, splicesBetween(result.fullText, fullText, caret));
+}
+
+export function revertText(result: TextResult): TextResult {
+	const unchecked = <Item extends Mark>(mark: Item): Item => ({
+		...mark,
+		range: mark.originalRange,
+		checked: false,
 	});
-}
-
-export function editText(result: TextResult, fullText: string): TextResult {
 	return {
 		...result,
-		fullText,
-		joins:
-			result.joins && joinsAfterEdit(result.joins, result.fullText, fullText),
+		fullText: result.originalText,
+		lines: result.lines.map((line) => ({ ...line, range: line.originalRange })),
+		doubts: result.doubts.map(unchecked),
+		unread: result.unread.map(unchecked),
+		joins: null,
 	};
 }

@@ -12,7 +12,7 @@ export async function appOn(page, url = process.env.APP_URL) {
 		field: (name) => role("textbox", name),
 		words: (text) =>
 			page.getByText(text, { exact: true }).filter({ visible: true }),
-		rows: () => page.getByRole("button", { name: /^Delete ./ }),
+		rows: () => page.getByRole("button", { name: / · \d+ \w+ \d{4}, / }),
 		boxes: () => page.locator("svg rect[fill-opacity]"),
 		clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
 		async press(...names) {

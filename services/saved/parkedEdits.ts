@@ -1,13 +1,17 @@
 import { z } from "zod";
+import { parseScan } from "@/domain/migrations";
 import { parseJson } from "@/domain/records";
-import { type Scan, scanSchema } from "@/domain/scan";
+import type { Scan } from "@/domain/scan";
 import { bestEffort } from "../bestEffort";
 import { preferences } from "../preferences";
 
 // A closing tab can't wait for IndexedDB, so an unsaved edit is first parked where writes are immediate.
 const PARKED = "parked:";
 
-const parkedSchema = z.object({ scan: scanSchema, known: z.array(z.string()) });
+const parkedSchema = z.object({
+	scan: z.unknown(),
+	known: z.array(z.string()),
+});
 
 export type ParkedEdit = { scan: Scan; known: string[] };
 
@@ -18,9 +22,11 @@ export function parkEdit(edit: ParkedEdit): void {
 }
 
 export function parkedEdit(id: string): ParkedEdit | undefined {
-	return parkedSchema.safeParse(
+	const { data } = parkedSchema.safeParse(
 		parseJson(preferences().getString(PARKED + id) ?? ""),
-	).data;
+	);
+	const scan = parseScan(data?.scan);
+	return data && scan && { scan, known: data.known };
 }
 
 export function forgetParkedEdit(id: string): Promise<void> {

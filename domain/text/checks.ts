@@ -1,0 +1,24 @@
+import type { TextRange } from "../findings";
+import type { Quad } from "../geometry";
+import type { Mark, TextResult } from "../scan";
+
+/** A doubtful word, or a line that could not be read, which has corners and an empty range. */
+export type Place = Mark & { corners?: Quad };
+
+/** The places that still deserve a look, in the text's order. */
+export function placesToCheck({ doubts, unread }: TextResult): Place[] {
+	return [...unread, ...doubts]
+		.filter(({ checked }) => !checked)
+		.sort((a, b) => a.range[0] - b.range[0]);
+}
+
+/** A place is known by its `originalRange`, which stays the same object through every edit. */
+export function passPlace(result: TextResult, place: TextRange): TextResult {
+	const pass = <Item extends Mark>(mark: Item): Item =>
+		mark.originalRange === place ? { ...mark, checked: true } : mark;
+	return {
+		...result,
+		doubts: result.doubts.map(pass),
+		unread: result.unread.map(pass),
+	};
+}
