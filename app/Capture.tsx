@@ -44,7 +44,11 @@ export function Capture({ navigation, route }: RouteProps<"Capture">) {
 	function scanShot(image: Picture): void {
 		if (used.current) return;
 		used.current = true;
-		navigation.replace("Processing", { kind, source: "camera", image });
+		navigation.replace("Processing", {
+			kind,
+			source: "camera",
+			image: { ...image, bytes: 0 },
+		});
 	}
 
 	return (

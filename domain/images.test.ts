@@ -3,6 +3,7 @@ import {
 	groundFor,
 	imageProblem,
 	longSideLimit,
+	redrawingFor,
 	shrunkTo,
 	thumbnailCrop,
 } from "./images";
@@ -20,10 +21,11 @@ test.each([
 	},
 );
 
-test("only text on a long strip may keep more than 2,048 px", () => {
+test("only text and codes on a long strip may keep more than 2,048 px", () => {
 	const strip = { width: 1080, height: 10_800 };
 	expect(shrunkTo(strip, longSideLimit(strip, "text"))).toEqual(strip);
-	expect(longSideLimit(strip, "code")).toBe(2048);
+	expect(shrunkTo(strip, longSideLimit(strip, "code"))).toEqual(strip);
+	expect(longSideLimit(strip, "label")).toBe(2048);
 	expect(longSideLimit({ width: 1000, height: 3000 }, "text")).toBe(2048);
 });
 
@@ -67,4 +69,38 @@ test("a thumbnail shows the top of a tall image and the middle of a wide one", (
 	expect(thumbnailCrop({ width: 301, height: 100 })).toEqual([
 		100, 0, 100, 100,
 	]);
+});
+
+test.each([
+	[0, [0, 0, 2000, 750]],
+	[90, [0, 1500, 1000, 1500]],
+	[180, [2000, 2250, 2000, 750]],
+	[270, [3000, 0, 1000, 1500]],
+])(
+	"the top left of a photo turned by %d degrees is cut from %j",
+	(turn, crop) => {
+		const photo = { width: 4000, height: 3000 };
+		expect(
+			redrawingFor(photo, "text", { turn, area: [0, 0, 0.5, 0.25] }),
+		).toEqual({ crop, longSide: 2048, turn });
+	},
+);
+
+test("any area gives a cut of whole pixels inside the image", () => {
+	const side = fc.integer({ min: 1, max: 20_000 });
+	const share = fc.double({ min: 0, max: 1, noNaN: true });
+	const view = fc.record({
+		turn: fc.constantFrom(0, 90, 180, 270),
+		area: fc.tuple(share, share, share, share),
+	});
+	fc.assert(
+		fc.property(side, side, view, (width, height, view) => {
+			const { crop } = redrawingFor({ width, height }, "text", view);
+			expect(crop.every((at) => Number.isInteger(at) && at >= 0)).toBe(true);
+			expect(Math.min(crop[2], crop[3])).toBeGreaterThanOrEqual(1);
+			expect(crop[0] + crop[2]).toBeLessThanOrEqual(width);
+			expect(crop[1] + crop[3]).toBeLessThanOrEqual(height);
+		}),
+		{ seed: 7 },
+	);
 });

@@ -1,4 +1,4 @@
-import type { Box, Size } from "./geometry";
+import { type Box, boxWithin, type Size, type Turn } from "./geometry";
 import type { ScanKind } from "./scan";
 
 export type Picture = Size & { uri: string };
@@ -34,7 +34,8 @@ export function isStrip({ width, height }: Size): boolean {
 
 /** The longest side that an image may keep. It is the same whichever way EXIF turns the image. */
 export function longSideLimit(size: Size, kind: ScanKind): number {
-	if (kind !== "text" || !isStrip(size)) return RECOGNIZER_SIDE;
+	const readInPieces = kind === "text" || kind === "code";
+	if (!readInPieces || !isStrip(size)) return RECOGNIZER_SIDE;
 	const ratio =
 		Math.max(size.width, size.height) / Math.min(size.width, size.height);
 	return Math.min(STRIP_LENGTH, Math.floor(STRIP_WIDTH * ratio));
@@ -47,6 +48,55 @@ export function shrunkTo({ width, height }: Size, longSide: number): Size {
 		width: Math.max(1, Math.round(width * scale)),
 		height: Math.max(1, Math.round(height * scale)),
 	};
+}
+
+/** A part of an image: `area` is in fractions, 0 to 1, of the upright image after `turn`. */
+export type ImageView = { turn: Turn; area: Box };
+
+export const WHOLE_IMAGE: ImageView = { turn: 0, area: [0, 0, 1, 1] };
+
+/** Applied in this order. `crop` is in pixels. */
+export type Redrawing = { crop?: Box; longSide?: number; turn?: Turn };
+
+function areaBeforeTurn({ turn, area }: ImageView): Box {
+	let [x, y, width, height] = area;
+	for (let undone = 0; undone < turn; undone += 90)
+		[x, y, width, height] = [y, 1 - x - width, height, width];
+	return [x, y, width, height];
+}
+
+/** Cuts first, so that the size limit applies to the cut and small print gains detail. */
+export function redrawingFor(
+	upright: Size,
+	kind: ScanKind,
+	view: ImageView,
+): Required<Redrawing> {
+	const { width, height } = upright;
+	const area = areaBeforeTurn(view);
+	const box = boxWithin(
+		[area[0] * width, area[1] * height, area[2] * width, area[3] * height],
+		upright,
+	);
+	const cut = { width: Math.max(1, box[2]), height: Math.max(1, box[3]) };
+	return {
+		crop: [
+			Math.min(box[0], width - cut.width),
+			Math.min(box[1], height - cut.height),
+			cut.width,
+			cut.height,
+		],
+		longSide: longSideLimit(cut, kind),
+		turn: view.turn,
+	};
+}
+
+/** The long side that an image has once it is shrunk to at most this many pixels. */
+export function longSideWithin(
+	{ width, height }: Size,
+	pixels: number,
+): number {
+	const scale = Math.min(1, Math.sqrt(pixels / (width * height)));
+	return Math.floor(Math.max(width, height) * scale);
 }
 
 /** The side of the small copy that `groundFor` looks at. */

@@ -4,26 +4,23 @@ import type { Picture, SourceImage } from "@/domain/images";
 import type { ScanKind } from "@/domain/scan";
 import { prepareImage } from "@/services/images/prepareImage";
 import { temporaryImages } from "@/services/images/temporaryImages";
+import { logError } from "@/services/logger";
 import type { Progress } from "@/services/recognition/readLines";
 import { Recognizer } from "@/services/recognition/recognizer";
 import { openDraft } from "@/stores/draft";
 
-export type ScanJob = { kind: ScanKind } & (
-	| { source: "gallery"; image: SourceImage }
-	| { source: "camera"; image: Picture }
-);
+export type ScanJob = {
+	kind: ScanKind;
+	source: "gallery" | "camera";
+	/** The full-size file. */
+	image: SourceImage;
+};
 
 type RunningScan = {
 	image?: Picture;
 	progress?: Progress;
 	failure?: FailureReason;
 };
-
-function prepare(job: ScanJob): Promise<Picture> {
-	return job.source === "camera"
-		? Promise.resolve(job.image)
-		: prepareImage(job.image, job.kind);
-}
 
 /** Prepares and recognizes the job's image, and opens the draft. Leaving cancels it and frees its files. */
 export function useRunningScan(
@@ -43,7 +40,7 @@ export function useRunningScan(
 		async function attempt(): Promise<void> {
 			setState({ image });
 			try {
-				image ??= await prepare(job);
+				image ??= await prepareImage(job.image, job.kind);
 				if (signal.aborted) return;
 				setState({ image });
 				const onProgress = (progress: Progress) =>
@@ -57,8 +54,9 @@ export function useRunningScan(
 				drafted = image;
 				finish();
 			} catch (error) {
-				if (!signal.aborted)
-					setState({ image, failure: reasonOf(error, "scanFailed") });
+				if (signal.aborted) return;
+				logError("scan", error);
+				setState({ image, failure: reasonOf(error, "scanFailed") });
 			}
 		}
 

@@ -25,9 +25,10 @@ export function Viewfinder({
 				pictureRef: true,
 				shutterSound: !live,
 			});
-			return saveRedrawn(picture, { longSide: RECOGNIZER_SIDE }).finally(() =>
-				picture.release(),
-			);
+			return saveRedrawn(
+				picture,
+				live ? { longSide: RECOGNIZER_SIDE } : {},
+			).finally(() => picture.release());
 		},
 	}));
 

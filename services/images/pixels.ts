@@ -2,8 +2,15 @@ import UPNG from "@pdf-lib/upng";
 import { File } from "expo-file-system";
 import { Image } from "expo-image";
 import { type ImageRef, SaveFormat } from "expo-image-manipulator";
-import { reasonOf } from "@/domain/failure";
-import { GROUND_SAMPLE_SIDE, groundFor, type Picture } from "@/domain/images";
+import { Failure, reasonOf } from "@/domain/failure";
+import {
+	GROUND_SAMPLE_SIDE,
+	groundFor,
+	longSideLimit,
+	longSideWithin,
+	type Picture,
+	redrawingFor,
+} from "@/domain/images";
 import { bestEffort } from "../bestEffort";
 import { flattenToBitmapFile } from "./bitmapFile";
 import { type Drawable, saveRedrawn, withBitmap } from "./manipulator";
@@ -44,16 +51,17 @@ async function saveOpaque(bitmap: ImageRef): Promise<Picture> {
 	}
 }
 
-async function decodeDownsampled(
+async function withDownsampled(
 	uri: string,
 	longSide: number,
+	use: (loaded: Drawable) => Promise<Picture>,
 ): Promise<Picture> {
 	const loaded = await Image.loadAsync(uri, {
 		maxWidth: longSide,
 		maxHeight: longSide,
 	});
 	try {
-		return await decodeWhole(loaded, longSide);
+		return await use(loaded);
 	} finally {
 		loaded.release();
 		// The loader leaves a copy of the photo in its own cache.
@@ -61,19 +69,24 @@ async function decodeDownsampled(
 	}
 }
 
-function decodeWhole(source: Drawable, longSide: number): Promise<Picture> {
-	return withBitmap(source, { longSide }, saveOpaque);
-}
-
 export const pixels: ImageProcessor = {
-	async decode({ uri, width, height }, longSide) {
+	async decode(source, kind, view) {
+		// Only the decoded image knows which way EXIF turned it.
+		const save = (drawable: Drawable) =>
+			withBitmap(drawable, {}, (upright) =>
+				withBitmap(upright, redrawingFor(upright, kind, view), saveOpaque),
+			);
 		try {
-			return await (width * height > MOST_PIXELS_DECODED_WHOLE
-				? decodeDownsampled
-				: decodeWhole)(uri, longSide);
-		} catch (error) {
-			if (reasonOf(error, "unreadableImage") === "unreadableImage") return null;
-			throw error;
+			if (source.width * source.height <= MOST_PIXELS_DECODED_WHOLE)
+				return await save(source.uri);
+			const isCut = view.area[2] < 1 || view.area[3] < 1;
+			const longSide = Math.max(
+				longSideLimit(source, kind),
+				isCut ? longSideWithin(source, MOST_PIXELS_DECODED_WHOLE) : 0,
+			);
+			return await withDownsampled(source.uri, longSide, save);
+		} catch (cause) {
+			throw new Failure(reasonOf(cause, "unreadableImage"), { cause });
 		}
 	},
 	redraw: saveRedrawn,

@@ -1,4 +1,5 @@
 import { transfer } from "comlink";
+import { Failure } from "@/domain/failure";
 import { type Picture, RECOGNIZER_SIDE } from "@/domain/images";
 import { workerClient } from "../workerClient.web";
 import type { Encoded, PixelsApi } from "./pixels.worker.web";
@@ -29,10 +30,11 @@ export function shrunkBitmap(
 }
 
 export const pixels: ImageProcessor = {
-	async decode({ uri }, longSide) {
+	async decode({ uri }, kind, view) {
 		const file = blobAt(uri);
-		const encoded = await worker.call((api) => api.decode(file, longSide));
-		return encoded && pictureOf(encoded);
+		const encoded = await worker.call((api) => api.decode(file, kind, view));
+		if (!encoded) throw new Failure("unreadableImage");
+		return pictureOf(encoded);
 	},
 	async redraw(uri, redrawing) {
 		const image = blobAt(uri);

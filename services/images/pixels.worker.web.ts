@@ -1,6 +1,13 @@
 import { expose, transfer } from "comlink";
 import { type Size, turnedSize } from "@/domain/geometry";
-import { GROUND_SAMPLE_SIDE, groundFor, shrunkTo } from "@/domain/images";
+import {
+	GROUND_SAMPLE_SIDE,
+	groundFor,
+	type ImageView,
+	redrawingFor,
+	shrunkTo,
+} from "@/domain/images";
+import type { ScanKind } from "@/domain/scan";
 import { JPEG_QUALITY, type Redrawing } from "./types";
 
 export type Encoded = Size & { blob: Blob };
@@ -72,9 +79,13 @@ async function encode(
 }
 
 const api = {
-	async decode(file: Blob, longSide: number): Promise<Encoded | null> {
+	async decode(
+		file: Blob,
+		kind: ScanKind,
+		view: ImageView,
+	): Promise<Encoded | null> {
 		const bitmap = await createImageBitmap(file).catch(() => null);
-		return bitmap && encode(bitmap, { longSide }, true);
+		return bitmap && encode(bitmap, redrawingFor(bitmap, kind, view), true);
 	},
 	async shrink(image: Blob, longSide: number): Promise<ImageBitmap | null> {
 		const bitmap = await createImageBitmap(image).catch(() => null);

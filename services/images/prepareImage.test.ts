@@ -18,7 +18,7 @@ test.each([
 	["a long receipt stays legible", "text", [1000, 8000], [1000, 8000]],
 	[
 		"a long image shrinks for other scanners",
-		"code",
+		"label",
 		[1000, 8000],
 		[256, 2048],
 	],
@@ -76,4 +76,45 @@ test("a corrupt file is unreadable", async () => {
 test("full storage is not blamed on the image", async () => {
 	failSteps(/^write/, DISK_FULL);
 	expect(await failureOf(pickedPhoto())).toBe("storageFull");
+});
+
+test.each([
+	[
+		"keeps the source's detail",
+		[4000, 3000],
+		0,
+		[0.25, 0.25, 0.5, 0.5],
+		[2000, 1500],
+	],
+	[
+		"is an area of the turned image",
+		[4000, 3000],
+		90,
+		[0, 0, 0.5, 0.25],
+		[1500, 1000],
+	],
+	["shrinks to the limit", [4000, 3000], 0, [0, 0, 0.75, 1], [2048, 2048]],
+	[
+		"that is a strip keeps its length",
+		[4000, 3000],
+		0,
+		[0, 0, 1, 0.1],
+		[4000, 300],
+	],
+	[
+		"of a huge photo comes from 25 megapixels",
+		[10_000, 10_000],
+		0,
+		[0, 0, 0.2, 0.2],
+		[1000, 1000],
+	],
+])("a cut %s", async (_, size, turn, area, expected) => {
+	const source = pickedPhoto(...size);
+	const { uri, width, height } = await prepareImage(source, "text", {
+		turn,
+		area,
+	});
+	expect([width, height]).toEqual(expected);
+	expect(workFiles()).toEqual([uri]);
+	expect(contentOf(source.uri).width).toBe(size[0]);
 });

@@ -1,15 +1,19 @@
-import type { Box, Turn } from "@/domain/geometry";
-import type { Picture, SourceImage } from "@/domain/images";
+import type {
+	ImageView,
+	Picture,
+	Redrawing,
+	SourceImage,
+} from "@/domain/images";
+import type { ScanKind } from "@/domain/scan";
 
 export const JPEG_QUALITY = 0.92;
 
-/** Applied in this order. */
-export type Redrawing = { crop?: Box; longSide?: number; turn?: Turn };
+export type { Redrawing };
 
 /** Every image made here is a temporary JPEG, upright and free of metadata. */
 export type ImageProcessor = {
-	/** Applies EXIF, shrinks, and puts a ground behind transparency. Null if it is no image. */
-	decode(source: SourceImage, longSide: number): Promise<Picture | null>;
+	/** Applies EXIF and the view, shrinks, and puts a ground behind transparency. */
+	decode(source: Picture, kind: ScanKind, view: ImageView): Promise<Picture>;
 	redraw(uri: string, redrawing: Redrawing): Promise<Picture>;
 };
 
