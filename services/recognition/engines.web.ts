@@ -1,9 +1,4 @@
-import {
-	createEngines,
-	KNOWN_THINGS,
-	textEngine,
-	type WebEngine,
-} from "web-engines";
+import { createEngines, KNOWN_THINGS, type WebEngine } from "web-engines";
 import { blobAt } from "../images/temporaryImages.web";
 import { workerClient } from "../workerClient.web";
 import type { Engine, Engines } from "./engine";
@@ -15,10 +10,10 @@ function takingUris<Finding>(engine: WebEngine<Finding>): Engine<Finding> {
 	};
 }
 
-const { label, face, code } = createEngines(workerClient);
+const { text, label, face, code } = createEngines(workerClient);
 
 export const engines: Engines = {
-	text: textEngine,
+	text: { ...takingUris(text), readsAnyWayUp: true },
 	label: { ...takingUris(label), knownThings: KNOWN_THINGS },
 	face: takingUris(face),
 	code: { ...takingUris(code), limit: Infinity },

@@ -14,10 +14,12 @@ export type WebEngine<Finding> = {
 	find(image: Blob, options: FindOptions): Promise<Finding[]>;
 };
 
-/** Supplied by the app, which knows where the build's `<name>.js` workers are served. */
-export type ConnectWorker = <Api>(name: string) => {
+export type WorkerClient<Api> = {
 	/** Starts the worker if need be. */
 	call<Result>(task: (api: Remote<Api>) => Promise<Result>): Promise<Result>;
 	/** Ends the worker and rejects the calls under way. */
 	stop(): void;
 };
+
+/** Supplied by the app, which knows where the build's `<name>.js` workers are served. */
+export type ConnectWorker = <Api>(name: string) => WorkerClient<Api>;

@@ -1,8 +1,11 @@
 import type { TextLine } from "@/domain/findings";
 import type { Size } from "@/domain/geometry";
-import { blobAt } from "@/services/images/temporaryImages.web";
-import type { EngineOptions, Engines } from "@/services/recognition/engine";
-import { workerClient } from "@/services/workerClient.web";
+import type {
+	ConnectWorker,
+	FindOptions,
+	WebEngine,
+	WorkerClient,
+} from "../engine";
 import { planMap } from "./bands";
 import { readPage } from "./readPage";
 import { commonAngle } from "./strip";
@@ -22,12 +25,10 @@ const STEEP = 0.35;
 /** A busy worker's heap swells by some 60 MB and stays so. After this many lines the workers are replaced. */
 const LINES_PER_POOL = 500;
 
-const pool = Array.from(
-	{ length: Math.min(MAX_WORKERS, navigator.hardwareConcurrency) },
-	() => workerClient<TextWorker>("text"),
-);
+type Pool = WorkerClient<TextWorker>[];
 
 async function detect(
+	pool: Pool,
 	image: Size,
 	pixels: number,
 	angle: number,
@@ -50,14 +51,14 @@ async function detect(
 const characterCount = (lines: TextLine[]) =>
 	lines.reduce((sum, { text }) => sum + text.length, 0);
 
-async function scan(file: Blob, { signal, live }: EngineOptions) {
+async function scan(pool: Pool, file: Blob, { signal, live }: FindOptions) {
 	const [image] = await shareJobs(pool, pool, (api) => api.open(file), signal);
 	const readAt = async (pixels: number) => {
-		const strips = await detect(image, pixels, 0, signal);
+		const strips = await detect(pool, image, pixels, 0, signal);
 		const angle = commonAngle(strips);
 		return readPage(
 			Math.abs(angle) > STEEP && !live
-				? await detect(image, pixels, angle, signal)
+				? await detect(pool, image, pixels, angle, signal)
 				: strips,
 			(jobs) => shareJobs(pool, jobs, (api, strip) => api.read(strip), signal),
 		);
@@ -69,29 +70,35 @@ async function scan(file: Blob, { signal, live }: EngineOptions) {
 	return characterCount(large) > characterCount(lines) ? large : lines;
 }
 
-function warmUp(): void {
-	for (const worker of pool) worker.call((api) => api.load()).catch(() => {});
+export function textEngine(connect: ConnectWorker): WebEngine<TextLine> {
+	const pool = Array.from(
+		{ length: Math.min(MAX_WORKERS, navigator.hardwareConcurrency) },
+		() => connect<TextWorker>("text"),
+	);
+
+	function warmUp(): void {
+		for (const worker of pool) worker.call((api) => api.load()).catch(() => {});
+	}
+
+	let linesRead = 0;
+
+	function renewWhenWorn(lines: TextLine[]): void {
+		linesRead += lines.length;
+		if (linesRead < LINES_PER_POOL) return;
+		linesRead = 0;
+		for (const worker of pool) worker.stop();
+		warmUp();
+	}
+
+	/** The workers hold one image at a time, so scans take turns. */
+	let lastScan: Promise<unknown> = Promise.resolve();
+
+	return {
+		warmUp,
+		find(image, options) {
+			const lines = lastScan.then(() => scan(pool, image, options));
+			lastScan = lines.then(renewWhenWorn, () => {});
+			return lines;
+		},
+	};
 }
-
-let linesRead = 0;
-
-function renewWhenWorn(lines: TextLine[]): void {
-	linesRead += lines.length;
-	if (linesRead < LINES_PER_POOL) return;
-	linesRead = 0;
-	for (const worker of pool) worker.stop();
-	warmUp();
-}
-
-/** The workers hold one image at a time, so scans take turns. */
-let lastScan: Promise<unknown> = Promise.resolve();
-
-export const textEngine: Engines["text"] = {
-	readsAnyWayUp: true,
-	warmUp,
-	find(uri, options) {
-		const lines = lastScan.then(() => scan(blobAt(uri), options));
-		lastScan = lines.then(renewWhenWorn, () => {});
-		return lines;
-	},
-};
