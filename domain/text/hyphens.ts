@@ -1,30 +1,30 @@
-import { wordSet } from "./cues";
+import { isCommonWord, isWord } from "./dictionary";
 
-const TENS = wordSet("twenty thirty forty fifty sixty seventy eighty ninety");
-const NUMBERS = wordSet("one two three four five six seven eight nine twelve");
-/** Words that are hyphenated to whatever word follows them. */
-const FIRST_PARTS = wordSet(`
-	well self non half cross full high low long short first second third much old middle open
-	quasi vice award left right best
-`);
-/** Words that are hyphenated to whatever word precedes them. */
-const SECOND_PARTS = wordSet(`
-	known based free friendly related specific oriented driven owned looking term scale year
-	month hour minute class quality level shaped rich aware called speed risk tech century
-`);
-const COMPOUNDS = wordSet(`
-	so-called part-time real-time follow-up built-in check-in check-out sign-in sign-up drop-off
-	add-on in-house on-site off-peak all-day year-old year-round co-op co-owner re-enter ill-health
-	ill-advised ex-wife ex-husband top-up close-up grown-up must-have day-to in-law anti-war
-`);
-/** Closed words that the parts above would hyphenate. */
-const CLOSED =
-	/^(?:high(?:light|way|land)|short(?:cut|hand|fall|coming|list|bread)|cross(?:road|word|over|walk)|long(?:itud|ev)|non(?:sense|ethe|profit|chalan)|half(?:way|time)|right(?:eous|ful)|leftover|secondhand|carefree|(?:over|down|up)(?:looking|scale))/;
-/** Endings that make one word of a first part: "self-ish", "high-est", "short-age". */
-const ENDINGS =
-	/^(?:e[drn]s?|est|en(?:ed|ing)|ings?|ish\w*|ly|ness|less\w*|ages?|ar(?:y|ies|ily)|ists?|ow\w*)$/;
-/** Words that sit inside chains such as "state-of-the-art" and "four-year-old". */
-const LINKS = wordSet("of the to in and but a by on for or year");
+// Dehyphenation. The dictionary decides, and the affixes below cover the words that it can't list.
+
+/** Affixes that are also words, but are written closed: "subshrub", "frictionless", "wouldn't". */
+const CLOSED_PREFIX =
+	/^(?:sub|super|out|over|under|inter|counter|micro|para|mono|bio|neuro)$/;
+const CLOSED_SUFFIX =
+	/^(?:less|lets?|able|ability|ally|ships?|hoods?|wise|fold|ate|isms?|es|n)$/;
+/** Prefixes that take a hyphen before a word with which they make no listed one: "non-paying". */
+const HYPHENATED_PREFIX = /^(?:non|co|ex|re|pre|anti|neo|mid|multi|semi)$/;
+/** The dictionary has no names, so "Fin-land" and "Sun-days" would pass for two words. */
+const NAME_ENDING =
+	/^(?:land|ton|son|ham|ford|field|wood|burg|bury|shire|chester|bridge|mouth|port|town|man|ville|borough|stone|worth|well|pool|castle|day|mark)s?$/;
+/** These begin compounds and not names: "One-way", "Next-day". */
+const QUANTIFIER =
+	/^(?:one|two|three|four|five|six|seven|eight|nine|ten|half|all|full|same|next|low)$/;
+const PARTICLE = /^(?:in|on|up|off|out)s?$/;
+/** As in "day-to-day" and "do-or-die". */
+const CHAIN_LINK = /^(?:to|or|of|by|and|a)$/;
+/** Most of these follow a dash that was read as a hyphen. */
+const NEVER_A_SUFFIX = /^(?:a|i|and|but|the|for|of|not|that|with|like)$/;
+const DOUBLED_VOWEL = /^(?:p?re-e|de-e|(?:anti|semi)-i)/;
+/** A shorter word may be a syllable of an unlisted one by chance. */
+const MIN_DISTINCT_LENGTH = 5;
+/** Letters. Names this short are often two words by chance: "He-brew". */
+const MAX_SHORT_NAME = 6;
 
 const LAST_WORD = /[\p{L}\p{N}'’‐-]*$/u;
 const FIRST_WORD = /^[\p{L}\p{N}‐-]*/u;
@@ -36,18 +36,77 @@ export function vocabularyOf(text: string): Set<string> {
 	return new Set(text.toLowerCase().match(/[\p{L}-]+/gu));
 }
 
-function isCompound(first: string, second: string): boolean {
-	if (
-		COMPOUNDS.has(`${first}-${second}`) ||
-		(first.length === 1 && first !== "a")
-	)
-		return true;
-	if (ENDINGS.test(second) || CLOSED.test(first + second)) return false;
-	if (TENS.has(first) || NUMBERS.has(first))
-		return !/^(?:teen|ty|th|self|fold|ness)/.test(second);
+function isDistinct(word: string): boolean {
+	return word.length >= MIN_DISTINCT_LENGTH;
+}
+
+/** Also a noun with "-ed", which is a word only in a compound: "good-natured". */
+function isParticiple(word: string): boolean {
 	return (
-		(FIRST_PARTS.has(first) && second.length > 2) ||
-		(SECOND_PARTS.has(second) && first.length > 2)
+		isDistinct(word) &&
+		word.endsWith("ed") &&
+		(isCommonWord(word.slice(0, -1)) || isCommonWord(word.slice(0, -2)))
+	);
+}
+
+/** "helter-skelter", "pitter-patter". */
+function isReduplication(first: string, second: string): boolean {
+	return (
+		first.length > 3 &&
+		[/^[^aeiou]*/, /[aeiou]/].some(
+			(varying) => first.replace(varying, "") === second.replace(varying, ""),
+		)
+	);
+}
+
+/** Rarer words that dictionaries close and most writers don't: "built-in", "half-hearted", "re-enter". */
+function isUsuallyHyphenated(first: string, second: string): boolean {
+	if (DOUBLED_VOWEL.test(`${first}-${second}`)) return isCommonWord(second);
+	if (isCommonWord(first + second)) return false;
+	if (/^(?:co|non|anti)$/.test(first))
+		return second.length > 3 && isCommonWord(second);
+	return (
+		first.length > 3 &&
+		isCommonWord(first) &&
+		!CLOSED_PREFIX.test(first) &&
+		(PARTICLE.test(second) ||
+			(isParticiple(second) &&
+				!isWord(first + second.slice(0, -2)) &&
+				!isWord(first + second.slice(0, -1))))
+	);
+}
+
+/** Two parts that make no listed word are a compound, unless they look like a name or a derived word. */
+function isUnlistedCompound(
+	first: string,
+	second: string,
+	capitalized: boolean,
+): boolean {
+	if (isReduplication(first, second)) return true;
+	if (CLOSED_PREFIX.test(first) || CLOSED_SUFFIX.test(second)) return false;
+	if (QUANTIFIER.test(first) && isCommonWord(second)) return true;
+	if (capitalized && NAME_ENDING.test(second)) return false;
+	if (PARTICLE.test(second)) return isCommonWord(first);
+	if (!isWord(second) && !isParticiple(second))
+		return (
+			!capitalized &&
+			isCommonWord(first) &&
+			isDistinct(first) &&
+			isDistinct(second)
+		);
+	if (HYPHENATED_PREFIX.test(first) || NEVER_A_SUFFIX.test(second)) return true;
+	if (!isWord(first)) return isDistinct(first) && isDistinct(second);
+	return (
+		!capitalized ||
+		(isCommonWord(first) && (first + second).length > MAX_SHORT_NAME)
+	);
+}
+
+function isChainLink(first: string, second: string): boolean {
+	if (!isWord(first + second)) return true;
+	return (
+		[first, second].every(isWord) &&
+		[first, second].some((word) => CHAIN_LINK.test(word))
 	);
 }
 
@@ -57,7 +116,9 @@ export function isRealHyphen(
 	next: string,
 	vocabulary: Set<string>,
 ): boolean {
-	const before = (LAST_WORD.exec(line)?.[0] ?? "").split(HYPHEN);
+	const before = (LAST_WORD.exec(line)?.[0] ?? "")
+		.replace(/^['’]+/, "")
+		.split(HYPHEN);
 	const after = (FIRST_WORD.exec(next)?.[0] ?? "").split(HYPHEN);
 	const left = before[before.length - 1];
 	const right = after[0];
@@ -69,8 +130,11 @@ export function isRealHyphen(
 	const changesCase = /\p{Ll}$/u.test(left)
 		? /^\p{Lu}/u.test(right)
 		: /\p{Ll}/u.test(right);
-	const inChain =
-		(before.length > 1 && LINKS.has(first)) ||
-		(after.length > 1 && LINKS.has(second));
-	return changesCase || inChain || isCompound(first, second);
+	if (changesCase) return true;
+	if (first.length === 1 && first !== "a")
+		return isWord(second) || !isWord(first + second);
+	if (before.length > 1 || after[1]) return isChainLink(first, second);
+	return isWord(first + second)
+		? isUsuallyHyphenated(first, second)
+		: isUnlistedCompound(first, second, /^\p{Lu}/u.test(left));
 }

@@ -1,36 +1,38 @@
 import type { TextLine } from "../findings";
 import type { Point, Quad, Size, Turn } from "../geometry";
 import { readingAngle } from "./order/cells";
-import { wordLikeness } from "./wordLikeness";
+import { plausibility } from "./plausibility";
 
-type Reading = {
+type Attempt = {
 	turn: Turn;
 	lines: TextLine[];
 	score: number;
 	convincing: boolean;
 };
 
-const PLENTY = { characters: 16, share: 0.5 };
+/** With this much plausible text no other turn is tried. */
+const CONVINCING = { characters: 16, share: 0.5 };
 /** Most photos are upright, so another turn must read this many times better. */
 const UPRIGHT_BIAS = 1.5;
-/** Upright text that is no word, such as a serial number, outweighs one short word found by luck. */
-const LUCKY_WORD = 4;
+/** Upright text that is no word, such as a serial number, outweighs one short word read by chance. */
+const MAX_UPRIGHT_BONUS = 4;
 
-function judge(turn: Turn, lines: TextLine[]): Reading {
+function scoreAttempt(turn: Turn, lines: TextLine[]): Attempt {
 	const text = lines
 		.map((line) => line.text)
 		.filter(Boolean)
 		.join(" ");
-	const { characters, share } = wordLikeness(text);
+	const { characters, share } = plausibility(text);
 	const score = characters * share;
 	return {
 		turn,
 		lines,
 		score:
 			turn === 0
-				? UPRIGHT_BIAS * score + Math.min(LUCKY_WORD, text.length / 2)
+				? UPRIGHT_BIAS * score + Math.min(MAX_UPRIGHT_BONUS, text.length / 2)
 				: score,
-		convincing: characters >= PLENTY.characters && share >= PLENTY.share,
+		convincing:
+			characters >= CONVINCING.characters && share >= CONVINCING.share,
 	};
 }
 
@@ -67,11 +69,11 @@ export async function readBestWayUp(
 	image: Size,
 	readTurned: (turn: Turn) => Promise<TextLine[]>,
 ): Promise<TextLine[]> {
-	let best = judge(0, await readTurned(0));
+	let best = scoreAttempt(0, await readTurned(0));
 	for (const turn of otherTurns(best.lines)) {
 		if (best.convincing) break;
-		const reading = judge(turn, await readTurned(turn));
-		if (reading.score > best.score) best = reading;
+		const attempt = scoreAttempt(turn, await readTurned(turn));
+		if (attempt.score > best.score) best = attempt;
 	}
 	return best.lines.map((line) => ({
 		...line,

@@ -1,4 +1,4 @@
-import { wordLikeness } from "./wordLikeness";
+import { plausibility } from "./plausibility";
 
 test.each([
 	"Visitors must report to the reception desk.",
@@ -7,7 +7,7 @@ test.each([
 	"Total 1,204.00 on 12/03/2026 at 14:05",
 	"It's a well-kept garden",
 ])("%s looks like words", (text) => {
-	expect(wordLikeness(text).share).toBeGreaterThan(0.7);
+	expect(plausibility(text).share).toBeGreaterThan(0.7);
 });
 
 test.each([
@@ -17,5 +17,5 @@ test.each([
 	"|| -- ~ l1I ][",
 	"",
 ])("%p does not", (text) => {
-	expect(wordLikeness(text).share).toBeLessThan(0.3);
+	expect(plausibility(text).share).toBeLessThan(0.3);
 });
