@@ -1,6 +1,8 @@
 // SCOWL's English words, in American and British spellings and without names. Its files are sorted
 // and are searched as they are, so no index is built. `require` defers each until it is first needed.
 
+declare const require: (file: string) => string[];
+
 let common: string[][] | undefined;
 let rare: string[][] | undefined;
 
