@@ -9,7 +9,8 @@ export const ACTIVATIONS = [
 ] as const;
 
 export type LayerShape = {
-	kind: "dense" | "depthwise" | "norm";
+	/** "winograd" is a dense layer whose weights the build has transformed for that algorithm. */
+	kind: "dense" | "winograd" | "depthwise" | "norm";
 	outputs: number;
 	kernel: [y: number, x: number];
 	stride: [y: number, x: number];

@@ -10,6 +10,7 @@ type KernelName =
 	| "allocate"
 	| "release"
 	| "dense"
+	| "winograd"
 	| "depthwise"
 	| "normalize"
 	| "pool"
@@ -20,7 +21,7 @@ type Kernels = Record<KernelName, (...values: number[]) => number> & {
 	memory: WebAssembly.Memory;
 };
 
-/** The dense kernel writes whole groups of four pixels. */
+/** The dense kernel reads and writes whole groups of four pixels. */
 const SPARE_PIXELS = 3;
 
 /** One model, loaded into an instance of the kernels. Models that share one reuse its memory. */

@@ -1,7 +1,7 @@
 // AssemblyScript. Tensors are float32, with the channels of one pixel side by side.
 
 /** In the order of ACTIVATIONS in model.ts. */
-enum Activation {
+export enum Activation {
 	None,
 	Relu,
 	Gate,
@@ -12,7 +12,7 @@ enum Activation {
 /** e^x to about 1e-5, as a power of two split into its exponent bits and a polynomial. */
 @inline
 export function exponential(x: v128): v128 {
-	const power = f32x4.mul(within(x, -40, 40), f32x4.splat(Mathf.LOG2E));
+	const power = f32x4.mul(clamp(x, -40, 40), f32x4.splat(Mathf.LOG2E));
 	const whole = f32x4.nearest(power);
 	const rest = f32x4.sub(power, whole);
 	let sum = f32x4.splat(0.00133336);
@@ -44,27 +44,38 @@ export function sumOfLanes(x: v128): f32 {
 }
 
 @inline
-function within(x: v128, low: f32, high: f32): v128 {
+function clamp(x: v128, low: f32, high: f32): v128 {
 	return f32x4.pmin(f32x4.pmax(x, f32x4.splat(low)), f32x4.splat(high));
 }
 
-/** In place. `gain` and `shift` are the learned affine step that follows a hard swish. */
-export function activate(from: usize, to: usize, kind: Activation, gain: f32, shift: f32): void {
-	if (kind == Activation.HardSwish) {
-		const three = f32x4.splat(3), six = f32x4.splat(6), zero = f32x4.splat(0);
-		const gains = f32x4.splat(gain / 6), shifts = f32x4.splat(shift);
-		for (let at = from; at < to; at += 16) {
-			const x = v128.load(at);
-			const ramp = f32x4.pmin(f32x4.pmax(f32x4.add(x, three), zero), six);
-			v128.store(at, f32x4.add(f32x4.mul(f32x4.mul(x, gains), ramp), shifts));
-		}
-	} else if (kind == Activation.Swish) {
+/** In memory, since V8 builds a vector constant anew at each use. */
+const hardSwishTerms = memory.data(64, 16);
+
+/** `gain` and `shift` are the learned affine step that follows a layer's hard swish. */
+export function prepareHardSwish(gain: f32, shift: f32): void {
+	v128.store(hardSwishTerms, f32x4.splat(3));
+	v128.store(hardSwishTerms, f32x4.splat(6), 16);
+	v128.store(hardSwishTerms, f32x4.splat(gain / 6), 32);
+	v128.store(hardSwishTerms, f32x4.splat(shift), 48);
+}
+
+/** Nearly every layer has this activation, so convolutions apply it before they store a value. */
+@inline
+export function hardSwish(x: v128): v128 {
+	const shifted = f32x4.add(x, v128.load(hardSwishTerms));
+	const ramp = f32x4.pmin(f32x4.pmax(shifted, f32x4.splat(0)), v128.load(hardSwishTerms, 16));
+	return f32x4.add(f32x4.mul(f32x4.mul(x, v128.load(hardSwishTerms, 32)), ramp), v128.load(hardSwishTerms, 48));
+}
+
+/** Applies any activation but the hard swish, in place. */
+export function activate(from: usize, to: usize, kind: Activation): void {
+	if (kind == Activation.Swish) {
 		for (let at = from; at < to; at += 16) {
 			const x = v128.load(at);
 			v128.store(at, f32x4.div(x, f32x4.add(f32x4.splat(1), exponential(f32x4.neg(x)))));
 		}
-	} else if (kind != Activation.None) {
+	} else if (kind == Activation.Relu || kind == Activation.Gate) {
 		const ceiling: f32 = kind == Activation.Gate ? 1 : Infinity;
-		for (let at = from; at < to; at += 16) v128.store(at, within(v128.load(at), 0, ceiling));
+		for (let at = from; at < to; at += 16) v128.store(at, clamp(v128.load(at), 0, ceiling));
 	}
 }

@@ -1,7 +1,9 @@
 // AssemblyScript: the module's exports, and the steps between convolutions.
 import { exponential, largestLane, sumOfLanes } from "./activation";
 
-export { dense, depthwise } from "./convolution";
+export { dense } from "./dense";
+export { depthwise } from "./depthwise";
+export { winograd } from "./winograd";
 
 export function allocate(bytes: usize): usize {
 	return heap.alloc(bytes);
