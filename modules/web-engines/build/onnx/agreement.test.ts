@@ -7,7 +7,7 @@ test("the kernels give the probabilities that onnxruntime gives", () => {
 		["--import", "tsx", require.resolve("./agreement")],
 		{ encoding: "utf8" },
 	);
-	const { detector, reader } = JSON.parse(printed);
+	const { detector, recognizer } = JSON.parse(printed);
 	expect(detector).toBeLessThan(0.03);
-	expect(reader).toBeLessThan(0.03);
+	expect(recognizer).toBeLessThan(0.03);
 }, 120_000);

@@ -1,6 +1,10 @@
 import type { Model } from "../../src/inference/model";
 import type { FloatLayer } from "./foldLayers";
-import { preferWinograd, WINOGRAD_INPUT_GAIN, winogradLayers } from "./winograd";
+import {
+	preferWinograd,
+	WINOGRAD_INPUT_GAIN,
+	winogradLayers,
+} from "./winograd";
 
 /** The dense kernel rounds each pixel's inputs to this many steps either side of zero. */
 export const INPUT_LEVELS = 8191;
@@ -27,7 +31,11 @@ export function packLayers(folded: FloatLayer[]): Model {
 function packLayer(layer: FloatLayer): Uint8Array {
 	if (layer.kind === "dense") return packDense(layer, INPUT_LEVELS);
 	if (layer.kind !== "winograd") return packFloats(layer);
-	return Buffer.concat(winogradLayers(layer).map((part) => packDense(part, WINOGRAD_INPUT_GAIN * INPUT_LEVELS)));
+	return Buffer.concat(
+		winogradLayers(layer).map((part) =>
+			packDense(part, WINOGRAD_INPUT_GAIN * INPUT_LEVELS),
+		),
+	);
 }
 
 function packFloats({ kind, filters, biases }: FloatLayer): Uint8Array {
@@ -35,10 +43,17 @@ function packFloats({ kind, filters, biases }: FloatLayer): Uint8Array {
 		filters.map((filter) => filter[tap]),
 	);
 	const values = kind === "norm" ? [...taps, ...biases] : [...biases, ...taps];
-	return new Uint8Array(Float32Array.from(values, (value) => Math.abs(value) < NEGLIGIBLE ? 0 : value).buffer);
+	return new Uint8Array(
+		Float32Array.from(values, (value) =>
+			Math.abs(value) < NEGLIGIBLE ? 0 : value,
+		).buffer,
+	);
 }
 
-function packDense({ filters, biases, kernel }: FloatLayer, largestInput: number): Uint8Array {
+function packDense(
+	{ filters, biases, kernel }: FloatLayer,
+	largestInput: number,
+): Uint8Array {
 	const taps = kernel[0] * kernel[1];
 	const channels = filters[0].length / taps;
 	const padded = channels === 3 ? 4 : roundUp(channels, PANEL);

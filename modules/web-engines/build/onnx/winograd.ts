@@ -22,7 +22,11 @@ export function preferWinograd(layer: FloatLayer): FloatLayer {
 }
 
 /** One pointwise layer for each of a tile's sixteen positions. */
-export function winogradLayers({ filters, biases, outputs }: FloatLayer): FloatLayer[] {
+export function winogradLayers({
+	filters,
+	biases,
+	outputs,
+}: FloatLayer): FloatLayer[] {
 	const channels = filters[0].length / 9;
 	return FILTER_TRANSFORM.flatMap((down, y) =>
 		FILTER_TRANSFORM.map((across, x) => {
@@ -34,7 +38,11 @@ export function winogradLayers({ filters, biases, outputs }: FloatLayer): FloatL
 				biases: y === 1 && x === 1 ? biases : biases.map(() => 0),
 				filters: filters.map((filter) =>
 					new Float32Array(channels).map((_, channel) =>
-						factors.reduce((sum, factor, tap) => sum + factor * filter[tap * channels + channel], 0),
+						factors.reduce(
+							(sum, factor, tap) =>
+								sum + factor * filter[tap * channels + channel],
+							0,
+						),
 					),
 				),
 			};
