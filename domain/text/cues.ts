@@ -11,6 +11,24 @@ const AMOUNT_END =
 /** The line of a town and its code: British, American, Canadian, Australian or continental. */
 const POSTCODE =
 	/\b(?:[A-Z]{1,2}\d[A-Z\d]? ?\d[A-Z]{2}|[A-Z]{2} \d{5}(?:-\d{4})?|[A-Z]\d[A-Z] ?\d[A-Z]\d|(?:NSW|VIC|QLD|[SW]A|TAS|ACT|NT) \d{4})$|^\d{5} \p{Lu}\p{Ll}/u;
+const CODE_SYNTAX = [
+	// Braces, and brackets on a line of their own.
+	/[{}][,;]?$|^[}\])]+[,;]?$|[\w ][[(]$/,
+	// Calls and subscripts, but not "item(s)".
+	/[a-z_][a-z_\d](?:\((?!e?s\))|\[\D)|[)\]] ?;$/,
+	// Assignments and operators.
+	/^(?:\w+ ){0,2}[a-z_$][\w.$]* ?[-+*/:]?=|[=!]=|=>|&&|\w\+\+/,
+	// Markup and comments.
+	/^<[/!]?[A-Za-z]|^\/[/*]|^#(?:include|define|!| [a-z])/,
+	// The keys of JSON, YAML and CSS.
+	/^"[^"]+" ?:|^(?:- )?[a-z_][\w.-]* ?:(?: ?\S+| .*;)?$/,
+	// Statements that start with a keyword.
+	/^(?:def|class|if|elif|else|for|while|try|except|with|case)\b(?: \S+){0,5} ?:$|; ?(?:then|do)$/,
+	/^(?:return|import|raise|yield|echo)(?: \S*[^\s.,])?$|^(?:end|fi|done|else|pass|break|continue);?$/,
+	/^(?:SELECT|FROM|WHERE|JOIN|AND|OR|(?:GROUP|ORDER) BY) [a-z*]/,
+];
+const CODE = new RegExp(CODE_SYNTAX.map(({ source }) => source).join("|"));
+const MAX_CODE_LINE = 160;
 // Patterns see only one end of a line, so that a huge line costs no more than a short one.
 const HEAD = 60;
 const TAIL = 16;
@@ -33,6 +51,11 @@ export function endsWithAmount(text: string): boolean {
 
 export function hasPostcode(text: string): boolean {
 	return text.length <= HEAD && POSTCODE.test(text);
+}
+
+/** One such line proves little, since prose has brackets and equations too. */
+export function looksLikeCode(text: string): boolean {
+	return text.length <= MAX_CODE_LINE && CODE.test(text);
 }
 
 /** More than a label or a figure: a run of words, as in a line of prose. */

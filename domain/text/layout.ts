@@ -1,11 +1,20 @@
 import type { TextBlock, TextLine, TextRange } from "../findings";
-import { boxAround, cornersOf, type Point, type Quad } from "../geometry";
+import {
+	boxAround,
+	cornersOf,
+	type Point,
+	type Quad,
+	type Size,
+} from "../geometry";
 import { isWordy, runsOn } from "./cues";
 import { turnUpright } from "./order/cells";
+import { splitFacingPages } from "./order/facingPage";
+import { indentCode } from "./order/indentation";
+import { removeLeaders } from "./order/leaders";
 import { type PrintedLine, splitParagraphs } from "./order/paragraphs";
 import { undoPerspective } from "./order/perspective";
 import { splitRegions } from "./order/regions";
-import { groupRows, regroupTilted } from "./order/rows";
+import { groupRows, joinDriftedRows, regroupTilted } from "./order/rows";
 import { sliceText } from "./slices";
 import { placeUnread, type UnreadLine } from "./unread";
 
@@ -58,7 +67,10 @@ function readRegions(lines: TextLine[]): PrintedLine[][][] {
 	undoPerspective(cells);
 	return splitRegions(groupRows(cells))
 		.map(regroupTilted)
+		.map(joinDriftedRows)
+		.map(removeLeaders)
 		.map(splitParagraphs)
+		.map(indentCode)
 		.concat(readRegions(strays));
 }
 
@@ -66,8 +78,9 @@ function appendBlock(layout: TextLayout, paragraph: PrintedLine[]): void {
 	const block = layout.blocks.length;
 	const corners: Point[] = [];
 	let text = "";
-	for (const { cells } of paragraph) {
+	for (const { cells, indent } of paragraph) {
 		if (text !== "") text += "\n";
+		text += " ".repeat(indent);
 		cells.forEach(({ line }, index) => {
 			if (index > 0) text += " ";
 			const start = layout.fullText.length + text.length;
@@ -86,11 +99,25 @@ function appendBlock(layout: TextLayout, paragraph: PrintedLine[]): void {
 	layout.blocks.push({ text, box: boxAround(corners) });
 }
 
+/** A blank line parts the blocks, except where a sentence continues in the next column. */
+function appendPage(layout: TextLayout, lines: TextLine[]): void {
+	let lastLine = "";
+	for (const region of readRegions(lines))
+		region.forEach((paragraph, index) => {
+			const continues =
+				index === 0 && isWordy(lastLine) && runsOn(lastLine, paragraph[0].text);
+			if (layout.blocks.length > 0)
+				layout.fullText += continues ? "\n" : "\n\n";
+			appendBlock(layout, paragraph);
+			lastLine = paragraph[paragraph.length - 1].text;
+		});
+}
+
 /**
- * Puts an engine's lines in reading order. A blank line parts the blocks, except where a sentence
- * runs on from the foot of one column to the head of the next.
+ * Puts an engine's lines in reading order. Given the image's size, it puts the lines of a facing
+ * page that the image's edge cuts off last.
  */
-export function layOutText(engineLines: TextLine[]): TextLayout {
+export function layOutText(engineLines: TextLine[], image?: Size): TextLayout {
 	const lines = tidied(engineLines);
 	const layout: TextLayout = {
 		fullText: "",
@@ -99,16 +126,9 @@ export function layOutText(engineLines: TextLine[]): TextLayout {
 		doubts: [],
 		unread: [],
 	};
-	let lastLine = "";
-	for (const region of readRegions(lines.filter(({ text }) => text !== "")))
-		region.forEach((paragraph, index) => {
-			const carriesOn =
-				index === 0 && isWordy(lastLine) && runsOn(lastLine, paragraph[0].text);
-			if (layout.blocks.length > 0)
-				layout.fullText += carriesOn ? "\n" : "\n\n";
-			appendBlock(layout, paragraph);
-			lastLine = paragraph[paragraph.length - 1].text;
-		});
+	const read = lines.filter(({ text }) => text !== "");
+	for (const page of image ? splitFacingPages(read, image) : [read])
+		appendPage(layout, page);
 	layout.doubts.sort((a, b) => a[0] - b[0]);
 	layout.unread = placeUnread(
 		lines.filter(({ text }) => text === ""),

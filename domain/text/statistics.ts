@@ -27,3 +27,19 @@ export function count<Item>(
 ): number {
 	return items.filter(test).length;
 }
+
+/** The share of the items that pass the test, or 0 when there are none. */
+export function shareOf<Item>(
+	items: Item[],
+	test: (item: Item) => unknown,
+): number {
+	return count(items, test) / (items.length || 1);
+}
+
+/** Whether at least half of the items pass the test. */
+export function most<Item>(
+	items: Item[],
+	test: (item: Item) => unknown,
+): boolean {
+	return shareOf(items, test) >= 0.5;
+}

@@ -5,40 +5,37 @@ import { heightOf, lengthOf, spanAlong } from "./stitch";
 /** Print that an engine saw but could not read, and the offset in the text where it belongs. */
 export type UnreadLine = { corners: Quad; at: number };
 
-type ReadText = {
-	fullText: string;
-	lines: { corners: Quad; range: TextRange }[];
-};
+type Outlined = { corners: Quad };
+type ReadLine = Outlined & { block: number; range: TextRange };
+type ReadText = { fullText: string; lines: ReadLine[] };
 
 /** A gap along the text counts this many times one across it, so the next column isn't nearest. */
 const SIDEWAYS_COST = 4;
 
-/** Beside the nearest line that was read if they share a row, or else before or after its row. */
-function offsetOf(
-	unread: { corners: Quad },
-	{ fullText, lines }: ReadText,
-): number {
-	let nearest:
-		| { range: TextRange; sameRow: boolean; after: boolean }
-		| undefined;
-	let least = Infinity;
-	for (const line of lines) {
-		const { start, end, startDrop, endDrop } = spanAlong(line, unread);
-		const drop = (startDrop + endDrop) / 2;
-		const gap = Math.max(0, start - lengthOf(line), -end);
-		const distance = Math.abs(drop) + SIDEWAYS_COST * gap;
-		if (distance >= least) continue;
-		least = distance;
-		const sameRow = Math.abs(drop) < heightOf(line) / 2;
-		nearest = {
-			range: line.range,
-			sameRow,
-			after: sameRow ? start + end > lengthOf(line) : drop > 0,
-		};
-	}
-	if (!nearest) return 0;
-	const [start, end] = nearest.range;
-	if (nearest.sameRow) return nearest.after ? end : start;
+function seenFrom(line: ReadLine, unread: Outlined) {
+	const { start, end, startDrop, endDrop } = spanAlong(line, unread);
+	const drop = (startDrop + endDrop) / 2;
+	const length = lengthOf(line);
+	const sameRow = Math.abs(drop) < heightOf(line) / 2;
+	return {
+		line,
+		sameRow,
+		after: sameRow ? start + end > length : drop > 0,
+		distance:
+			Math.abs(drop) + SIDEWAYS_COST * Math.max(0, start - length, -end),
+	};
+}
+
+/** In the nearest block: beside a line of its own row, or else before or after the nearest row. */
+function offsetOf(unread: Outlined, { fullText, lines }: ReadText): number {
+	if (lines.length === 0) return 0;
+	const views = lines.map((line) => seenFrom(line, unread));
+	const nearest = views.reduce((a, b) => (b.distance < a.distance ? b : a));
+	const [beside] = views
+		.filter(({ line, sameRow }) => sameRow && line.block === nearest.line.block)
+		.sort((a, b) => a.distance - b.distance);
+	if (beside) return beside.line.range[beside.after ? 1 : 0];
+	const [start, end] = nearest.line.range;
 	if (!nearest.after) return fullText.lastIndexOf("\n", start) + 1;
 	const rowEnd = fullText.indexOf("\n", end);
 	return rowEnd < 0 ? fullText.length : rowEnd;

@@ -3,6 +3,7 @@ import {
 	endsWithAmount,
 	isTitled,
 	isWordy,
+	looksLikeCode,
 	startsInLowerCase,
 	startsListItem,
 	wordSet,
@@ -48,14 +49,15 @@ function dangles(line: string): boolean {
 	return word !== "A" && DANGLING.has(word.toLowerCase());
 }
 
-/** Blank lines, list items, rows and form fields keep their line to themselves. */
+/** Blank lines, list items, rows, code and form fields keep their line to themselves. */
 function standApart(line: string, next: string): boolean {
 	if (
 		line === "" ||
 		next === "" ||
 		startsListItem(next) ||
 		CELL_GAP.test(line) ||
-		CELL_GAP.test(next)
+		CELL_GAP.test(next) ||
+		(looksLikeCode(line) && looksLikeCode(next))
 	)
 		return true;
 	if (

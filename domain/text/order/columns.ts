@@ -6,7 +6,7 @@ import {
 	runsOn,
 	startsListItem,
 } from "../cues";
-import { count, median, quantile } from "../statistics";
+import { count, median, most, quantile } from "../statistics";
 import type { Cell } from "./cells";
 import {
 	areLevel,
@@ -17,7 +17,11 @@ import {
 } from "./flanks";
 
 const WORD = /\p{L}{3}/u;
+const CODE_COMMENT = /^(?:\/[/*]|# |-- )/;
 const LONGEST_ADDRESS = 10;
+
+/** A list on the right: its items, their share of its lines, and the lines on the left for each of those. */
+const SIDE_LIST = { minItems: 3, itemShare: 0.6, otherShare: 0.7 };
 
 type Side = {
 	phrases: Phrase[];
@@ -25,6 +29,7 @@ type Side = {
 	carried: Set<Phrase>;
 	/** Whether the lines read downwards, as prose or a list does. */
 	flows: boolean;
+	listItems: number;
 };
 
 /** For text whose next line gives no hint, as in capitals or verse. */
@@ -65,7 +70,7 @@ function readSide(phrases: Phrase[]): Side {
 		carried.size >= Math.max(1, Math.min(0.3 * breaks, 4 + 0.05 * breaks)) ||
 		filled >= Math.max(2, 0.6 * breaks) ||
 		items >= Math.max(2, 0.4 * phrases.length);
-	return { phrases, carried, flows };
+	return { phrases, carried, flows, listItems: items };
 }
 
 /** Each phrase that stands beside one of the others, with the nearest of them. */
@@ -112,6 +117,18 @@ function isSidebar(side: Side, prose: Side): boolean {
 			!prose.carried.has(other),
 	);
 	return pairs.length > 0.55 * beside && keys < 0.45 * pairs.length;
+}
+
+/** List markers start lines, so a list is its own column unless the other side only labels its groups. */
+function isListBeside(list: Side, other: Side): boolean {
+	return (
+		list.listItems >=
+			Math.max(SIDE_LIST.minItems, SIDE_LIST.itemShare * list.phrases.length) &&
+		other.phrases.length >= SIDE_LIST.otherShare * list.phrases.length &&
+		most(other.phrases, ({ text }) => WORD.test(text) && !text.endsWith(":")) &&
+		// A dash may join a term to its meaning.
+		!most(list.phrases, ({ text }) => /^[-–—>+*]/.test(text))
+	);
 }
 
 function isPriced(cells: Cell[]): boolean {
@@ -168,13 +185,14 @@ export function areColumns(flanks: Flanks[]): boolean {
 		Math.max(2, 0.25 * Math.min(lefts.length, rights.length))
 	)
 		return false;
+	if (most(rights, ({ text }) => CODE_COMMENT.test(text))) return false;
 	const left = readSide(lefts);
 	const right = readSide(rights);
 	if (left.flows && right.flows && left.carried.size + right.carried.size > 0)
 		return true;
 	if (arePriceLists(flanks)) return true;
 	// Cells of even length pass for prose, until a price at the end of each row gives them away.
-	if (left.flows && right.flows)
+	if ((left.flows && right.flows) || isListBeside(right, left))
 		return (
 			count(flanks, ({ row }) =>
 				endsWithAmount(row.cells[row.cells.length - 1].text),

@@ -1,6 +1,7 @@
 import {
 	endsSentence,
 	isWordy,
+	looksLikeCode,
 	runsOn,
 	startsInLowerCase,
 	startsListItem,
@@ -18,6 +19,8 @@ export type PrintedLine = {
 	height: number;
 	letterWidth: number;
 	hasColumns: boolean;
+	/** The spaces before the text. */
+	indent: number;
 };
 
 /** Lines further apart than this many line heights are never one paragraph. */
@@ -34,6 +37,7 @@ function printedLine({ cells }: Row): PrintedLine {
 		middle: main.middle,
 		height: main.height,
 		letterWidth: (main.right - main.left) / main.text.length,
+		indent: 0,
 		hasColumns: cells.some(
 			(cell, index) =>
 				index > 0 && cell.left - cells[index - 1].right > main.height,
@@ -121,7 +125,10 @@ export function splitParagraphs(rows: Row[]): PrintedLine[][] {
 		if (pitch > WIDEST_PITCH) return true;
 		if (spaced)
 			return pitch > 1.7 * usualPitch || !runsOn(above.text, line.text);
-		return changesSize(above, line) || isIndented(lines, index);
+		return (
+			(changesSize(above, line) || isIndented(lines, index)) &&
+			!(looksLikeCode(above.text) && looksLikeCode(line.text))
+		);
 	}
 
 	const paragraphs: PrintedLine[][] = [];

@@ -6,6 +6,8 @@ export type Row = { cells: Cell[]; top: number; bottom: number };
 
 /** On a bent page a cell may belong to a row that began before the latest one. */
 const OPEN_ROWS = 3;
+/** How far one end of a row may lie below the other. All three limits apply. */
+const MAX_DRIFT = { pitches: 0.6, lineHeights: 1, slope: 0.08 };
 
 /** Where a cell centred on x would go among the row's cells. */
 export function placeInRow({ cells }: Row, x: number): number {
@@ -89,6 +91,54 @@ export function regroupTilted(rows: Row[]): Row[] {
 			middle: cell.middle - (tilt * (cell.left + cell.right)) / 2,
 		})),
 	);
+}
+
+function middleOf({ top, bottom }: Row): number {
+	return (top + bottom) / 2;
+}
+
+/**
+ * On curled paper a price or page number drifts off the line of its distant title. The two rows
+ * are one if they stand side by side, and much closer to each other than to the rows around them.
+ */
+export function joinDriftedRows(rows: Row[]): Row[] {
+	const joined: Row[] = [];
+	const pitchAfter = (index: number) =>
+		rows[index] && rows[index + 1]
+			? middleOf(rows[index + 1]) - middleOf(rows[index])
+			: Infinity;
+	for (let index = 0; index < rows.length; index++) {
+		const row = rows[index];
+		const drift = pitchAfter(index);
+		if (
+			drift <
+			MAX_DRIFT.pitches * Math.min(pitchAfter(index - 1), pitchAfter(index + 1))
+		) {
+			const next = rows[index + 1];
+			const [left, right] = [row.cells, next.cells].sort(
+				(a, b) => a[0].left - b[0].left,
+			);
+			const last = left[left.length - 1];
+			const height = Math.min(last.height, right[0].height);
+			if (
+				drift <
+				Math.min(
+					MAX_DRIFT.lineHeights * height,
+					MAX_DRIFT.slope * (right[0].left - last.right),
+				)
+			) {
+				joined.push({
+					cells: [...left, ...right],
+					top: row.top,
+					bottom: Math.max(row.bottom, next.bottom),
+				});
+				index++;
+				continue;
+			}
+		}
+		joined.push(row);
+	}
+	return joined;
 }
 
 export function textOf(cells: Cell[]): string {

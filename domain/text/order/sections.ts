@@ -1,5 +1,5 @@
 import { endsSentence, startsInLowerCase } from "../cues";
-import { count, median } from "../statistics";
+import { count, median, most } from "../statistics";
 import { areColumns, startsWithAddress } from "./columns";
 import { areLevel, type Flanks, type Phrase, sideOf } from "./flanks";
 
@@ -7,6 +7,9 @@ import { areLevel, type Flanks, type Phrase, sideOf } from "./flanks";
 type Band = Flanks[];
 
 const LONGEST_RIVER = 5;
+/** A space between words is narrower than the larger of these. */
+const WORD_SPACE = { lineHeights: 0.8, letters: 1.4 };
+const EQUAL_WIDTH_RATIO = 0.9;
 const MARGINAL_ROWS = 2;
 
 function splitBands(flanks: Flanks[], lineHeight: number): Band[] {
@@ -102,19 +105,49 @@ function withoutMargins(bands: Band[]): Flanks[] {
 	return bands.slice(from, to).flat();
 }
 
-/** Spaces between words line up by chance, for a few rows or wherever each word has its own box. */
+function haveEqualWidths(...sides: Phrase[][]): boolean {
+	const widths = sides.map((side) =>
+		median(side.map(({ left, right }) => right - left)),
+	);
+	return Math.min(...widths) > EQUAL_WIDTH_RATIO * Math.max(...widths);
+}
+
+/** A river is word spaces that line up by chance. Only justified columns have a gutter as narrow. */
 function isRiver(body: Flanks[], lineHeight: number): boolean {
 	const flanked = body.filter(({ left, right }) => left && right);
+	if (flanked.length === 0) return false;
 	const gap = median(
 		flanked.map(
 			({ row: { cells }, place }) => cells[place].left - cells[place - 1].right,
 		),
 	);
-	if (flanked.length === 0 || gap >= 0.8 * lineHeight) return false;
-	const severalWords = count(flanked, ({ row, place }) =>
+	const lefts = sideOf(flanked, "left");
+	const rights = sideOf(flanked, "right");
+	const letterWidth = median(
+		rights.map(({ left, right, text }) => (right - left) / text.length),
+	);
+	if (
+		gap >=
+		Math.max(
+			WORD_SPACE.lineHeights * lineHeight,
+			WORD_SPACE.letters * letterWidth,
+		)
+	)
+		return false;
+	const isWordByWord = !most(flanked, ({ row, place }) =>
 		/\S{12}| /.test(row.cells[place].text),
 	);
-	return flanked.length < LONGEST_RIVER || severalWords < flanked.length / 2;
+	if (flanked.length < LONGEST_RIVER || isWordByWord) return true;
+	if (
+		!most(flanked, ({ left, right }) => left && right && areLevel(left, right))
+	)
+		return false;
+	const continues = ({ text }: Phrase) => startsInLowerCase(text);
+	return (
+		(gap < letterWidth && !haveEqualWidths(lefts, rights)) ||
+		![lefts, rights].every((side) => most(side, ({ wordy }) => wordy)) ||
+		(most(rights, continues) && !most(lefts, continues))
+	);
 }
 
 /** The stretches of a channel along which its two sides are separate columns. */

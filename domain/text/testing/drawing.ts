@@ -81,9 +81,9 @@ export function moved(
 	lines: TextLine[],
 	move: (corner: Point) => Point,
 ): TextLine[] {
-	return lines.map(({ text, corners }) => ({
-		text,
-		corners: corners.map(move) as Quad,
+	return lines.map((line) => ({
+		...line,
+		corners: line.corners.map(move) as Quad,
 	}));
 }
 

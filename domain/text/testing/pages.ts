@@ -2,6 +2,14 @@ import { lineAt, stackAt } from "./drawing";
 import { column, type Drawings, page, rows, split } from "./page";
 import { TABLE_PAGES } from "./tablePages";
 
+function splitAtAlignedSpace(head: string, tail: string) {
+	const cells = Array.from({ length: 9 }, (_, row) => [
+		head.replace("#", `${row + 1}`),
+		tail,
+	]);
+	return rows(cells, [0, 10 * (head.length + 1)], 0, 44);
+}
+
 export const PAGES: Drawings = {
 	...TABLE_PAGES,
 	"two columns with level baselines": (seed) =>
@@ -132,6 +140,25 @@ export const PAGES: Drawings = {
 				lineAt("at any time", 115, 100, 40),
 				lineAt("Gates in use day and night", 70, 160, 24),
 			),
+		),
+	"sentences split at a space that lines up, after two words": () =>
+		splitAtAlignedSpace("Parcel #", "was left with the miller today"),
+	"sentences split at a space that lines up, in their middle": () =>
+		splitAtAlignedSpace("Parcel # was left with", "the miller at the ford"),
+	"page numbers that drift off their titles on curled paper": () => {
+		const titles = ["The wheel", "The stones", "The mill race", "The loft"];
+		return {
+			lines: titles.flatMap((title, row) => [
+				lineAt(title, 0, 52 * row),
+				lineAt(`${row + 11}`, 700, 52 * row - 15),
+			]),
+			printed: titles.map((title, row) => `${title} ${row + 11}`),
+		};
+	},
+	"a numbered list beside a plain one": () =>
+		page(
+			stackAt(["You need", "200 g flour", "2 eggs", "Some milk"], 0, 0),
+			stackAt(["Method", "1. Whisk", "2. Let it rest", "3. Fry"], 400, 0),
 		),
 	"a paragraph, word by word": (seed) =>
 		split(page(column(10, 0, 0, seed, 60))),
