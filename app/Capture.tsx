@@ -12,6 +12,7 @@ import { useGallery } from "@/hooks/useGallery";
 import { useOnce } from "@/hooks/useOnce";
 import { captureInTime } from "@/services/camera/captureInTime";
 import { temporaryImages } from "@/services/images/temporaryImages";
+import { logError } from "@/services/logger";
 import { notify } from "@/stores/feedback";
 import type { RouteProps } from "./routes";
 
@@ -35,7 +36,8 @@ export function Capture({ navigation, route }: RouteProps<"Capture">) {
 			const picture = await captureInTime(camera.capture(), CAPTURE_LIMIT_MS);
 			if (navigation.isFocused()) setShot(picture);
 			else temporaryImages.release(picture.uri);
-		} catch {
+		} catch (error) {
+			logError("take a photo", error);
 			if (navigation.isFocused()) notify(t("camera.missed"));
 			camera.recover();
 		}
@@ -57,7 +59,7 @@ export function Capture({ navigation, route }: RouteProps<"Capture">) {
 			purpose="photo"
 			title={t("action.camera")}
 			onGallery={openGallery}
-			overlay={shot && <Photo uri={shot.uri} label={t("result.image")} />}
+			overlay={() => shot && <Photo uri={shot.uri} label={t("result.image")} />}
 		>
 			{shot ? (
 				<View style={layout.row}>

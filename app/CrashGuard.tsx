@@ -4,6 +4,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Frame } from "@/components/ui/Frame";
 import { CircleAlert } from "@/components/ui/icons";
 import { t } from "@/config/i18n";
+import { logError } from "@/services/logger";
 
 /** Catches a screen's render error. A draft lives outside the screen, so Retry brings it back. */
 export class CrashGuard extends Component<
@@ -14,6 +15,10 @@ export class CrashGuard extends Component<
 
 	static getDerivedStateFromError() {
 		return { crashed: true };
+	}
+
+	componentDidCatch(error: unknown) {
+		logError("render a screen", error);
 	}
 
 	render() {

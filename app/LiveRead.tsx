@@ -1,6 +1,5 @@
 import { useRef } from "react";
-import { ScrollView, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { CameraStage } from "@/components/camera/CameraStage";
 import { BoxOverlay } from "@/components/scan/BoxOverlay";
 import { AppText } from "@/components/ui/AppText";
@@ -8,7 +7,7 @@ import { Pill } from "@/components/ui/buttons";
 import { layout } from "@/components/ui/layout";
 import { t } from "@/config/i18n";
 import { accents } from "@/constants/theme";
-import { boxInPreview, liesLikePreview } from "@/domain/liveRead";
+import { boxesInPreview } from "@/domain/framing";
 import { useCamera } from "@/hooks/useCamera";
 import { useGallery } from "@/hooks/useGallery";
 import { useLiveRead } from "@/hooks/useLiveRead";
@@ -19,21 +18,13 @@ import type { RouteProps } from "./routes";
 export function LiveRead({ navigation }: RouteProps<"LiveRead">) {
 	const camera = useCamera();
 	const { reading, keep } = useLiveRead(camera);
-	const { width, height } = useSafeAreaFrame();
+	const { height } = useWindowDimensions();
 	const sideways = useSideways();
 	const frozen = useRef(false);
 	const openGallery = useGallery("text");
-	const preview = { width, height };
 	const text = reading?.result.fullText;
 	const mirrored = camera.abilities?.mirrored ?? false;
-	const aligned =
-		reading &&
-		(!camera.abilities?.framesTurn || liesLikePreview(reading.image, preview));
-	const boxes = aligned
-		? reading.result.blocks.map(({ box }) =>
-				boxInPreview(box, reading.image, preview, mirrored),
-			)
-		: [];
+	const boxes = reading?.result.blocks.map(({ box }) => box) ?? [];
 
 	function freeze(): void {
 		if (!reading || frozen.current) return;
@@ -49,24 +40,35 @@ export function LiveRead({ navigation }: RouteProps<"LiveRead">) {
 			purpose="live"
 			title={t("action.liveRead")}
 			onGallery={openGallery}
-			overlay={<BoxOverlay boxes={boxes} size={preview} color={accents.text} />}
-		>
-			<View style={[layout.card, sideways && layout.row]}>
-				<ScrollView
-					role="region"
-					aria-label={t("camera.liveText")}
-					tabIndex={0}
-					style={[
-						{ height: Math.min(120, height * 0.19) },
-						sideways && layout.fill,
-					]}
-				>
-					<AppText tone={text ? "text" : "muted"}>
-						{text || t("camera.aim")}
-					</AppText>
-				</ScrollView>
-				<Pill label={t("camera.freeze")} disabled={!text} onPress={freeze} />
-			</View>
-		</CameraStage>
+			overlay={(preview) => (
+				<BoxOverlay
+					boxes={
+						reading
+							? boxesInPreview(boxes, reading.image, preview, mirrored)
+							: []
+					}
+					size={preview}
+					color={accents.text}
+				/>
+			)}
+			panel={
+				<View style={sideways ? layout.row : layout.stack}>
+					<ScrollView
+						role="region"
+						aria-label={t("camera.liveText")}
+						tabIndex={0}
+						style={[
+							{ height: Math.min(120, height * 0.19) },
+							sideways && layout.fill,
+						]}
+					>
+						<AppText tone={text ? "text" : "muted"}>
+							{text || t("camera.aim")}
+						</AppText>
+					</ScrollView>
+					<Pill label={t("camera.freeze")} disabled={!text} onPress={freeze} />
+				</View>
+			}
+		/>
 	);
 }

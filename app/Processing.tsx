@@ -6,10 +6,20 @@ import { Frame } from "@/components/ui/Frame";
 import { CircleAlert } from "@/components/ui/icons";
 import { layout } from "@/components/ui/layout";
 import { t } from "@/config/i18n";
+import type { FailureReason } from "@/domain/failure";
 import { useGallery } from "@/hooks/useGallery";
 import { useRunningScan } from "@/hooks/useRunningScan";
 import { failureMessage } from "@/i18n/messages";
 import type { RouteProps } from "./routes";
+
+function explanationOf(failure: FailureReason) {
+	return failure === "pdfFile" || failure === "tiffFile"
+		? {
+				title: failureMessage("unreadableImage"),
+				body: failureMessage(failure),
+			}
+		: { title: failureMessage(failure) };
+}
 
 export function Processing({
 	navigation,
@@ -22,7 +32,7 @@ export function Processing({
 	return (
 		<Frame title={t(`kind.${job.kind}`)}>
 			{failure ? (
-				<EmptyState icon={CircleAlert} title={failureMessage(failure)}>
+				<EmptyState icon={CircleAlert} {...explanationOf(failure)}>
 					{failure === "scanFailed" || failure === "storageFull" ? (
 						<Pill label={t("action.retry")} onPress={retry} />
 					) : (

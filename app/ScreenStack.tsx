@@ -5,10 +5,10 @@ import {
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState } from "react";
+import { OVER_LIST_OPTIONS } from "@/components/saved/coveredList";
 import { t } from "@/config/i18n";
 import { palette } from "@/constants/theme";
 import { bestEffort } from "@/services/bestEffort";
-import { resumePick } from "@/services/images/pickImage";
 import { saveParkedEdits, sweepFiles } from "@/services/saved/upkeep";
 import { system } from "@/services/system/system";
 import { useFeedback } from "@/stores/feedback";
@@ -47,11 +47,6 @@ export function ScreenStack() {
 	async function launch(): Promise<void> {
 		void bestEffort(loadSettings);
 		void bestEffort(system.keepOffline);
-		await bestEffort(async () => {
-			const pick = await resumePick();
-			if (pick)
-				navigation.navigate("Processing", { ...pick, source: "gallery" });
-		});
 		await bestEffort(saveParkedEdits);
 		await bestEffort(sweepFiles);
 	}
@@ -88,7 +83,11 @@ export function ScreenStack() {
 					options={{ animation: "fade" }}
 				/>
 				<Stack.Screen name="SavedList" component={SavedList} />
-				<Stack.Screen name="SavedDetail" component={SavedDetail} />
+				<Stack.Screen
+					name="SavedDetail"
+					component={SavedDetail}
+					options={OVER_LIST_OPTIONS}
+				/>
 				<Stack.Screen name="Settings" component={Settings} />
 			</Stack.Navigator>
 		</NavigationContainer>

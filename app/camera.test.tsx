@@ -1,8 +1,15 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
+import { Platform } from "react-native";
+import { logError } from "@/services/logger";
 import { loadScan } from "@/services/saved/repository";
 import { listScans } from "@/services/saved/scanIndex";
-import { allowCamera, takePictureAsync } from "@/test/fakes/camera";
+import {
+	allowCamera,
+	cameraDevice,
+	cameraPhoto,
+	takePictureAsync,
+} from "@/test/fakes/camera";
 import { files } from "@/test/fakes/fileSystem";
 import { heldNatives } from "@/test/fakes/manipulator";
 import {
@@ -56,6 +63,7 @@ test("a hung shutter says so and can be tried again", async () => {
 	await tap("Text", "Camera", "Take photo");
 	await pass(10_000);
 	expect(shows(/photo wasn't taken/)).toBe(true);
+	await pass(500);
 	await tap("Take photo");
 	expect(action("Use")).toBeEnabled();
 });
@@ -97,3 +105,59 @@ test("repeated Live Read failures offer Retry", async () => {
 	await pass(1000);
 	expect(shows("The quick brown fox")).toBe(true);
 });
+
+test("switching cameras leaves the new one running", async () => {
+	await tap("Text", "Camera", "Switch camera");
+	await pass(1000);
+	expect(cameraDevice.bound).toBe("front");
+	expect(action("Take photo")).toBeEnabled();
+});
+
+test.each(["Camera", "Live Read"])(
+	"a camera that won't start says so in %s, and offers the other and Gallery",
+	async (source) => {
+		cameraDevice.broken.add("back");
+		await tap("Text", source);
+		expect(shows("The camera won't start")).toBe(true);
+		expect(action("Gallery")).toBeEnabled();
+		expect(logError).toHaveBeenCalledWith("start the camera", {
+			message: "Camera could not be started",
+		});
+		await tap("Switch camera");
+		await pass(1000);
+		expect(cameraDevice.bound).toBe("front");
+	},
+);
+
+test("Live Read does not blame the recognizer for failed captures", async () => {
+	takePictureAsync.mockRejectedValue(new Error("Failed to capture image"));
+	await tap("Text", "Live Read");
+	await pass(3000);
+	expect(shows("The camera won't start")).toBe(true);
+});
+
+if (Platform.OS === "android")
+	test.each([
+		["a photo", ["Camera", "Take photo"], [3000, 4000], [2000, 4000]],
+		[
+			"a sideways photo on a locked screen",
+			["Camera", "Take photo"],
+			[4000, 3000],
+			[4000, 2000],
+		],
+		["a Live Read frame", ["Live Read"], [1080, 1440], [720, 1440]],
+	])(
+		"%s holds only what the preview shows",
+		async (_, [source, ...taps], sensor, [width, height]) => {
+			takePictureAsync.mockImplementation(async () => cameraPhoto(...sensor));
+			await tap("Text", source);
+			fireEvent(screen.getByTestId("preview"), "layout", {
+				nativeEvent: { layout: { width: 400, height: 800 } },
+			});
+			await tap(...taps);
+			await pass(1000);
+			expect([...files.values()]).toMatchObject([
+				{ content: { width, height } },
+			]);
+		},
+	);

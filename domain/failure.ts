@@ -1,7 +1,13 @@
+import type { DecodeProblem } from "./fileFormats";
 import type { ImageProblem } from "./images";
 
 export type FailureReason =
-	ImageProblem | "scanFailed" | "storageFull" | "storageFailed";
+	| ImageProblem
+	| DecodeProblem
+	| "pickerFailed"
+	| "scanFailed"
+	| "storageFull"
+	| "storageFailed";
 
 /** A failure that the person is told about. It never carries scanned content. */
 export class Failure extends Error {

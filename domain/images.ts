@@ -3,7 +3,7 @@ import type { ScanKind } from "./scan";
 
 export type Picture = Size & { uri: string };
 
-/** A file as the picker or camera gave it. A size of 0 by 0 means that it is not an image. */
+/** A file as the picker or camera gave it. Its sides are 0 or less if it could not be measured. */
 export type SourceImage = Picture & { bytes: number };
 
 export const MAX_MEGABYTES = 100;
@@ -15,16 +15,16 @@ const STRIP_WIDTH = 1440;
 // Under the smallest canvas side that browsers allow.
 const STRIP_LENGTH = 32_000;
 
-export type ImageProblem = "unreadableImage" | "fileTooLarge" | "tooManyPixels";
+export type ImageProblem = "fileTooLarge" | "tooManyPixels";
 
+/** The limit that a file is over. Whether it is an image at all is for the decoder to say. */
 export function imageProblem({
 	width,
 	height,
 	bytes,
 }: Omit<SourceImage, "uri">): ImageProblem | null {
 	if (bytes > MAX_MEGABYTES * 1e6) return "fileTooLarge";
-	if (width * height > MAX_MEGAPIXELS * 1e6) return "tooManyPixels";
-	return width > 0 && height > 0 ? null : "unreadableImage";
+	return width * height > MAX_MEGAPIXELS * 1e6 ? "tooManyPixels" : null;
 }
 
 /** A long screenshot or receipt, which has no legible text left if it is shrunk whole. */
@@ -97,24 +97,6 @@ export function longSideWithin(
 ): number {
 	const scale = Math.min(1, Math.sqrt(pixels / (width * height)));
 	return Math.floor(Math.max(width, height) * scale);
-}
-
-/** The side of the small copy that `groundFor` looks at. */
-export const GROUND_SAMPLE_SIDE = 128;
-
-/** The grey level to put behind RGBA pixels so that their ink shows, or null if they are opaque. */
-export function groundFor(rgba: ArrayLike<number>): 0 | 255 | null {
-	let cover = 0;
-	let light = 0;
-	for (let at = 0; at < rgba.length; at += 4) {
-		const alpha = rgba[at + 3] / 255;
-		cover += alpha;
-		light +=
-			alpha * (0.299 * rgba[at] + 0.587 * rgba[at + 1] + 0.114 * rgba[at + 2]);
-	}
-	if (cover > 0.999 * (rgba.length / 4)) return null;
-	// A little above mid grey, so that a code with both black and white modules gets white.
-	return light > 150 * cover ? 0 : 255;
 }
 
 /** The square that a thumbnail shows: the top of a tall image, the middle of a wide one. */

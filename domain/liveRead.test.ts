@@ -1,4 +1,4 @@
-import { boxInPreview, liesLikePreview, shouldReplace } from "./liveRead";
+import { shouldReplace } from "./liveRead";
 
 const LABEL = "Best before March\nKeep in a cool place";
 const GARBLED = "Bost bcfore Morch\nKeap im o coo1 plaee";
@@ -34,48 +34,4 @@ test("more of the same text shows at once", () => {
 test("other text shows on its second frame", () => {
 	const other = "Platform nine for all northbound trains";
 	expect(panelAfter([LABEL, other, other])).toEqual([LABEL, LABEL, other]);
-});
-
-describe("a box in the preview", () => {
-	const upright = { width: 300, height: 600 };
-	const frame = { width: 900, height: 1200 };
-
-	test("moves with the sides that are cropped away", () => {
-		expect(boxInPreview([200, 100, 100, 40], frame, upright, false)).toEqual([
-			25, 50, 50, 20,
-		]);
-	});
-
-	test("changes sides in a mirrored preview", () => {
-		expect(boxInPreview([200, 100, 100, 40], frame, upright, true)).toEqual([
-			225, 50, 50, 20,
-		]);
-	});
-
-	test("moves with the cropped top in landscape", () => {
-		expect(
-			boxInPreview(
-				[100, 200, 100, 40],
-				{ width: 1200, height: 900 },
-				{ width: 600, height: 300 },
-				false,
-			),
-		).toEqual([50, 25, 50, 20]);
-	});
-
-	test("stays centred when a wide frame fills a tall preview", () => {
-		expect(
-			boxInPreview(
-				[750, 550, 100, 100],
-				{ width: 1600, height: 1200 },
-				upright,
-				false,
-			),
-		).toEqual([125, 275, 50, 50]);
-	});
-
-	test("has no place when the frame lies the other way", () => {
-		expect(liesLikePreview(frame, upright)).toBe(true);
-		expect(liesLikePreview({ width: 1200, height: 900 }, upright)).toBe(false);
-	});
 });

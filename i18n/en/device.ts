@@ -3,6 +3,10 @@ export const device = {
 		unreadableImage: "This image can't be read",
 		fileTooLarge: "This file is over the limit of {{megabytes}} MB",
 		tooManyPixels: "This image is over the limit of {{megapixels}} megapixels",
+		pdfFile: "This file is a PDF. Take a screenshot of the page and scan that.",
+		tiffFile: "This file is a TIFF. Save it as a JPEG or PNG and scan that.",
+		pickerFailed:
+			"The gallery couldn't hand over a photo. Try again, and download it first if it is kept online.",
 		scanFailed: "Scanning failed on this device",
 		storageFull: "The device's storage is full. Free some space and try again.",
 		storageFailed:
@@ -24,6 +28,9 @@ export const device = {
 			"Select the icon beside this site's address, open the site's settings and allow Camera. Scanning then carries on here.",
 		absentTitle: "No camera found",
 		absent: "This device has no camera. You can pick a photo from the gallery.",
+		failedTitle: "The camera won't start",
+		failed:
+			"Another app may be using it. Close that app and try again, or pick a photo from the gallery.",
 		shutter: "Take photo",
 		flash: "Flash",
 		torch: "Torch",

@@ -1,14 +1,26 @@
 import { CameraView } from "expo-camera";
 import { useImperativeHandle, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { Dimensions, Platform, StyleSheet } from "react-native";
+import { framedArea, previewAlongFrame } from "@/domain/framing";
+import type { Box, Size } from "@/domain/geometry";
 import { RECOGNIZER_SIDE } from "@/domain/images";
 import { saveRedrawn } from "../images/manipulator";
 import { hasCameraPart } from "./cameraPermission";
 import type { ViewfinderProps } from "./types";
 
+/** iOS crops to the preview itself. Android's photos turn with the phone even if the screen is locked. */
+function cropOf(photo: Size, preview: Size): Box | undefined {
+	if (Platform.OS === "ios") return undefined;
+	return framedArea(
+		photo,
+		previewAlongFrame(photo, preview, Dimensions.get("screen")),
+	);
+}
+
 export function Viewfinder({
 	ref,
 	purpose,
+	size,
 	facing,
 	light,
 	onReady,
@@ -25,23 +37,17 @@ export function Viewfinder({
 				pictureRef: true,
 				shutterSound: !live,
 			});
-			return saveRedrawn(
-				picture,
-				live ? { longSide: RECOGNIZER_SIDE } : {},
-			).finally(() => picture.release());
+			return saveRedrawn(picture, {
+				crop: cropOf(picture, size),
+				longSide: live ? RECOGNIZER_SIDE : undefined,
+			}).finally(() => picture.release());
 		},
 	}));
 
 	async function reportReady() {
-		const [hasFlash, canSwitch] = await Promise.all([
-			hasCameraPart("flash"),
-			hasCameraPart("front"),
-		]);
 		onReady({
-			hasLight: hasFlash && facing === "back",
-			canSwitch,
+			hasLight: (await hasCameraPart("flash")) && facing === "back",
 			mirrored: facing === "front",
-			framesTurn: true,
 		});
 	}
 

@@ -5,8 +5,10 @@ import {
 	useRef,
 	useState,
 } from "react";
+import { framedArea } from "@/domain/framing";
 import { encodeFrame } from "../images/pixels.web";
-import { countCameras, stopStream } from "./cameraPermission.web";
+import { logError } from "../logger";
+import { stopStream } from "./cameraPermission.web";
 import type { ViewfinderProps } from "./types";
 
 // expo-camera's browser preview is fixed at 640 by 480, too coarse for print, and hides what the camera can do.
@@ -20,6 +22,7 @@ type Torch = { torch?: boolean };
 export function Viewfinder({
 	ref,
 	purpose,
+	size,
 	facing,
 	light,
 	onReady,
@@ -43,11 +46,11 @@ export function Viewfinder({
 			(stream) => {
 				if (!wanted || !video.current) return;
 				const [opened] = stream.getVideoTracks();
-				opened.onended = () => fail();
+				opened.onended = () => fail(new Error("The video track ended"));
 				video.current.srcObject = stream;
 				setTrack(opened);
 			},
-			() => wanted && fail(),
+			(error) => wanted && fail(error),
 		);
 		return () => {
 			wanted = false;
@@ -62,13 +65,14 @@ export function Viewfinder({
 				?.applyConstraints({
 					advanced: [{ torch: light } as MediaTrackConstraintSet],
 				})
-				.catch(() => {});
+				.catch((error) => logError("switch the torch", error));
 	}, [track, hasLight, light]);
 
 	useImperativeHandle(ref, () => ({
 		async capture() {
 			if (!video.current) throw new Error("The camera is closed");
-			return encodeFrame(await createImageBitmap(video.current));
+			const frame = await createImageBitmap(video.current);
+			return encodeFrame(frame, framedArea(frame, size));
 		},
 	}));
 
@@ -80,14 +84,7 @@ export function Viewfinder({
 			playsInline
 			aria-hidden
 			tabIndex={-1}
-			onPlaying={async () =>
-				onReady({
-					hasLight,
-					mirrored,
-					framesTurn: false,
-					canSwitch: (await countCameras()) > 1,
-				})
-			}
+			onPlaying={() => onReady({ hasLight, mirrored })}
 			style={{
 				position: "absolute",
 				width: "100%",

@@ -21,6 +21,7 @@ export const cameraPermission: CameraPermission = {
 			: Camera.getCameraPermissionsAsync());
 		return granted ? "granted" : "denied";
 	},
+	hasSecondCamera: () => hasCameraPart("front"),
 	watch(listener) {
 		const subscription = AppState.addEventListener(
 			"change",

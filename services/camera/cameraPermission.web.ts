@@ -6,7 +6,7 @@ export function stopStream(stream: MediaStream): void {
 	for (const track of stream.getTracks()) track.stop();
 }
 
-export async function countCameras(): Promise<number> {
+async function countCameras(): Promise<number> {
 	return (await navigator.mediaDevices.enumerateDevices()).filter(
 		({ kind }) => kind === "videoinput",
 	).length;
@@ -29,6 +29,7 @@ export const cameraPermission: CameraPermission = {
 				: "denied";
 		}
 	},
+	hasSecondCamera: async () => (await countCameras()) > 1,
 	watch(listener) {
 		const status = permissionStatus();
 		void status.then((known) => known.addEventListener("change", listener));

@@ -10,7 +10,7 @@ export function captureInTime(
 ): Promise<Picture> {
 	return new Promise((resolve, reject) => {
 		const timer = setTimeout(() => {
-			reject(new CaptureTimeout());
+			reject(new CaptureTimeout(`No photo came within ${limitMs} ms`));
 			capture.then(
 				({ uri }) => temporaryImages.release(uri),
 				() => {},

@@ -2,6 +2,7 @@ import type { Picture } from "@/domain/images";
 import { shouldReplace } from "@/domain/liveRead";
 import type { TextResult } from "@/domain/scan";
 import { temporaryImages } from "../images/temporaryImages";
+import { logError } from "../logger";
 import { Recognizer } from "../recognition/recognizer";
 import { CaptureTimeout, captureInTime } from "./captureInTime";
 
@@ -11,13 +12,15 @@ const FAILURES_IN_A_ROW = 4;
 
 export type LiveReading = { image: Picture; result: TextResult };
 
+export type LiveStep = "camera" | "recognizer";
+
 type LiveReaderOptions = {
 	capture(): Promise<Picture>;
 	/** The reading's frame now belongs to the caller, who releases it. */
 	onReading(reading: LiveReading): void;
 	/** A capture never answered. The camera must be reopened, since captures may not overlap. */
 	onHang(): void;
-	onFailure(): void;
+	onFailure(step: LiveStep): void;
 };
 
 /** Reads one frame at a time until the returned function is called, or it reports a hang or failure. */
@@ -33,9 +36,12 @@ export function startLiveReader({
 	let shownText = "";
 	let framesHeld = 0;
 	let failures = 0;
+	let step: LiveStep = "camera";
 
 	async function readFrame(): Promise<void> {
+		step = "camera";
 		const image = await captureInTime(capture(), CAPTURE_LIMIT_MS);
+		step = "recognizer";
 		let handedOver = false;
 		try {
 			if (signal.aborted) return;
@@ -54,21 +60,22 @@ export function startLiveReader({
 		}
 	}
 
-	async function step(): Promise<void> {
+	async function tick(): Promise<void> {
 		const due = Date.now() + PERIOD_MS;
 		try {
 			await readFrame();
 			failures = 0;
 		} catch (error) {
 			if (signal.aborted) return;
+			logError(`Live Read's ${step}`, error);
 			if (error instanceof CaptureTimeout) return onHang();
-			if (++failures === FAILURES_IN_A_ROW) return onFailure();
+			if (++failures === FAILURES_IN_A_ROW) return onFailure(step);
 		}
 		if (!signal.aborted)
-			timer = setTimeout(step, Math.min(PERIOD_MS, due - Date.now()));
+			timer = setTimeout(tick, Math.min(PERIOD_MS, due - Date.now()));
 	}
 
-	void step();
+	void tick();
 	return () => {
 		running.abort();
 		clearTimeout(timer);

@@ -1,13 +1,15 @@
-import type { SourceImage } from "@/domain/images";
+import type { Size } from "@/domain/geometry";
+import { MAX_MEGABYTES } from "@/domain/images";
+import { formatOf, withHeicDecoder } from "./heic.web";
 import { measure } from "./measure";
 import { addressOf } from "./temporaryImages.web";
-import type { Gallery } from "./types";
+import type { PickImage } from "./types";
 
 // expo-image-picker goes by a file's name in a browser, and so turns down misnamed images.
 function chooseFile(): Promise<File | undefined> {
 	const input = Object.assign(document.createElement("input"), {
 		type: "file",
-		accept: "image/*",
+		accept: "image/*,.heic,.heif",
 		hidden: true,
 	});
 	document.body.append(input);
@@ -17,20 +19,20 @@ function chooseFile(): Promise<File | undefined> {
 	}).finally(() => input.remove());
 }
 
-async function sourceOf(file: File): Promise<SourceImage> {
-	const uri = addressOf(file.slice());
-	const picture = await measure(uri).catch(() => ({
-		uri,
-		width: 0,
-		height: 0,
-	}));
-	return { ...picture, bytes: file.size };
+const UNMEASURED = { width: 0, height: 0 };
+
+async function sizeOf(file: File, uri: string): Promise<Size> {
+	if (file.size > MAX_MEGABYTES * 1e6) return UNMEASURED;
+	return (await formatOf(file)) === "heic"
+		? withHeicDecoder((heic) => heic.measure(file))
+		: measure(uri);
 }
 
-export const gallery: Gallery = {
-	async pick() {
-		const file = await chooseFile();
-		return file ? sourceOf(file) : null;
-	},
-	interruptedPick: async () => null,
+export const pickImage: PickImage = async () => {
+	const file = await chooseFile();
+	if (!file) return null;
+	const uri = addressOf(file.slice());
+	// Decoding will fail too, and reports why.
+	const size = await sizeOf(file, uri).catch(() => UNMEASURED);
+	return { ...size, uri, bytes: file.size };
 };

@@ -1,53 +1,33 @@
-import UPNG from "@pdf-lib/upng";
-import { File } from "expo-file-system";
+import { File, FileMode } from "expo-file-system";
 import { Image } from "expo-image";
-import { type ImageRef, SaveFormat } from "expo-image-manipulator";
 import { Failure, reasonOf } from "@/domain/failure";
 import {
-	GROUND_SAMPLE_SIDE,
-	groundFor,
+	decodeProblem,
+	type FileFormat,
+	fileFormatOf,
+	SIGNATURE_BYTES,
+} from "@/domain/fileFormats";
+import {
 	longSideLimit,
 	longSideWithin,
 	type Picture,
 	redrawingFor,
 } from "@/domain/images";
 import { bestEffort } from "../bestEffort";
-import { flattenToBitmapFile } from "./bitmapFile";
+import { saveOpaque } from "./flatten";
 import { type Drawable, saveRedrawn, withBitmap } from "./manipulator";
-import { temporaryImages } from "./temporaryImages";
-import type { ImageProcessor, Redrawing } from "./types";
+import type { ImageProcessor } from "./types";
 
 // The manipulator decodes at full size, four bytes a pixel.
 const MOST_PIXELS_DECODED_WHOLE = 25e6;
 
-/** Native code gives JavaScript pixels only as a file. */
-async function readPixels(bitmap: ImageRef, redrawing: Redrawing) {
-	const { uri, width, height } = await saveRedrawn(bitmap, redrawing, {
-		format: SaveFormat.PNG,
-	});
+function formatOf(file: File): FileFormat | undefined {
+	if (!file.exists) return undefined;
+	const handle = file.open(FileMode.ReadOnly);
 	try {
-		const [frame] = UPNG.toRGBA8(
-			UPNG.decode(await new File(uri).arrayBuffer()),
-		);
-		return { rgba: new Uint8Array(frame), size: { width, height }, uri };
+		return fileFormatOf(handle.readBytes(SIGNATURE_BYTES));
 	} finally {
-		temporaryImages.release(uri);
-	}
-}
-
-/** The manipulator can't flatten, and JPEG would turn transparency black under dark ink. */
-async function saveOpaque(bitmap: ImageRef): Promise<Picture> {
-	const ground = groundFor(
-		(await readPixels(bitmap, { longSide: GROUND_SAMPLE_SIDE })).rgba,
-	);
-	if (ground === null) return saveRedrawn(bitmap, {});
-	const { rgba, size, uri } = await readPixels(bitmap, {});
-	const flat = new File(`${uri}.bmp`);
-	try {
-		flat.write(flattenToBitmapFile(rgba, size, ground));
-		return await saveRedrawn(flat.uri, {});
-	} finally {
-		temporaryImages.release(flat.uri);
+		handle.close();
 	}
 }
 
@@ -86,7 +66,8 @@ export const pixels: ImageProcessor = {
 			);
 			return await withDownsampled(source.uri, longSide, save);
 		} catch (cause) {
-			throw new Failure(reasonOf(cause, "unreadableImage"), { cause });
+			const problem = decodeProblem(formatOf(new File(source.uri)));
+			throw new Failure(reasonOf(cause, problem), { cause });
 		}
 	},
 	redraw: saveRedrawn,

@@ -1,14 +1,15 @@
 import { expose, transfer } from "comlink";
 import { type Size, turnedSize } from "@/domain/geometry";
+import { GROUND_SAMPLE_PIXELS, groundEstimator } from "@/domain/ground";
 import {
-	GROUND_SAMPLE_SIDE,
-	groundFor,
 	type ImageView,
+	longSideWithin,
+	type Redrawing,
 	redrawingFor,
 	shrunkTo,
 } from "@/domain/images";
 import type { ScanKind } from "@/domain/scan";
-import { JPEG_QUALITY, type Redrawing } from "./types";
+import { JPEG_QUALITY } from "./types";
 
 export type Encoded = Size & { blob: Blob };
 
@@ -48,11 +49,20 @@ function draw(
 	return context;
 }
 
+function groundFor(image: OffscreenCanvas): number | null {
+	const sample = draw(image, {
+		longSide: longSideWithin(image, GROUND_SAMPLE_PIXELS),
+	});
+	const { width, height } = sample.canvas;
+	const { data } = sample.getImageData(0, 0, width, height);
+	const estimator = groundEstimator(width);
+	for (let at = 0; at < data.length; at += 4 * width)
+		estimator.addRow(data.subarray(at, at + 4 * width));
+	return estimator.ground();
+}
+
 function fillBehind(context: OffscreenCanvasRenderingContext2D): void {
-	const sample = draw(context.canvas, { longSide: GROUND_SAMPLE_SIDE });
-	const ground = groundFor(
-		sample.getImageData(0, 0, sample.canvas.width, sample.canvas.height).data,
-	);
+	const ground = groundFor(context.canvas);
 	if (ground === null) return;
 	context.globalCompositeOperation = "destination-over";
 	context.fillStyle = `rgb(${ground} ${ground} ${ground})`;
@@ -78,15 +88,21 @@ async function encode(
 	return { blob, width, height };
 }
 
+async function bitmapOf(source: Blob | ImageBitmap): Promise<ImageBitmap> {
+	return source instanceof Blob ? createImageBitmap(source) : source;
+}
+
 const api = {
-	async decode(
-		file: Blob,
+	/** A file that is no image is answered and not thrown, which would end this worker's other calls. */
+	decode: (
+		source: Blob | ImageBitmap,
 		kind: ScanKind,
 		view: ImageView,
-	): Promise<Encoded | null> {
-		const bitmap = await createImageBitmap(file).catch(() => null);
-		return bitmap && encode(bitmap, redrawingFor(bitmap, kind, view), true);
-	},
+	): Promise<Encoded | { cause: string }> =>
+		bitmapOf(source).then(
+			(bitmap) => encode(bitmap, redrawingFor(bitmap, kind, view), true),
+			(error) => ({ cause: String(error) }),
+		),
 	async shrink(image: Blob, longSide: number): Promise<ImageBitmap | null> {
 		const bitmap = await createImageBitmap(image).catch(() => null);
 		if (!bitmap) return null;
@@ -95,10 +111,7 @@ const api = {
 		return transfer(shrunk, [shrunk]);
 	},
 	redraw: async (source: Blob | ImageBitmap, redrawing: Redrawing) =>
-		encode(
-			source instanceof Blob ? await createImageBitmap(source) : source,
-			redrawing,
-		),
+		encode(await bitmapOf(source), redrawing),
 };
 
 export type PixelsApi = typeof api;

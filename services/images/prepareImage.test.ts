@@ -61,17 +61,28 @@ test.each([
 test.each([
 	["fileTooLarge", { bytes: 100_000_001 }],
 	["tooManyPixels", { width: 20_000, height: 12_000 }],
-	["unreadableImage", { width: 0, height: 0 }],
 ])("%s is refused before decoding", async (reason, fields) => {
 	expect(await failureOf({ ...pickedPhoto(), ...fields })).toBe(reason);
 	expect(workFiles()).toEqual([]);
 });
 
-test("a corrupt file is unreadable", async () => {
-	const source = pickedPhoto();
-	putFile(source.uri, "not an image");
-	expect(await failureOf(source)).toBe("unreadableImage");
-});
+test.each([
+	["not an image", "unreadableImage"],
+	["", "unreadableImage"],
+	["%PDF-1.7", "pdfFile"],
+	["II*\0", "tiffFile"],
+])(
+	"a file that holds %j is refused as %s, with the decoder's error",
+	async (content, reason) => {
+		// Android's picker gives -1 for the sides of a file that it can't decode.
+		const source = { ...pickedPhoto(), width: -1, height: -1 };
+		putFile(source.uri, Uint8Array.from(Buffer.from(content)));
+		await expect(prepareImage(source, "text")).rejects.toMatchObject({
+			reason,
+			cause: { message: "Could not load the image" },
+		});
+	},
+);
 
 test("full storage is not blamed on the image", async () => {
 	failSteps(/^write/, DISK_FULL);
@@ -117,4 +128,22 @@ test.each([
 	expect([width, height]).toEqual(expected);
 	expect(workFiles()).toEqual([uri]);
 	expect(contentOf(source.uri).width).toBe(size[0]);
+});
+
+test("timers are served while a transparent image is flattened", async () => {
+	// On this clock every row takes 5 ms.
+	let now = 0;
+	const clock = jest
+		.spyOn(performance, "now")
+		.mockImplementation(() => (now += 5));
+	const served = [0];
+	const timer = setInterval(() => served.push(now), 0);
+	await prepareImage(pickedPhoto(300, 300, [0, 0, 0, 51]), "text");
+	clearInterval(timer);
+	clock.mockRestore();
+	const waits = [...served.slice(1), now].map(
+		(at, index) => at - served[index],
+	);
+	expect(waits.length).toBeGreaterThan(30);
+	expect(Math.max(...waits)).toBeLessThan(100);
 });

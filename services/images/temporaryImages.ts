@@ -5,7 +5,13 @@ import type { TemporaryImages } from "./types";
 /** Copies handed to other apps, which may go on reading them after the share sheet closes. */
 export const SHARE_FOLDER = "Shared";
 
-const FOLDERS = ["Camera", "ImageManipulator", "ImagePicker", SHARE_FOLDER];
+const FOLDERS = [
+	"Camera",
+	"DocumentPicker",
+	"ImageManipulator",
+	"ImagePicker",
+	SHARE_FOLDER,
+];
 const launchedAt = Date.now();
 
 export const temporaryImages: TemporaryImages = {

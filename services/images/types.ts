@@ -24,9 +24,5 @@ export type TemporaryImages = {
 	sweep(before: number): void;
 };
 
-export type Gallery = {
-	/** Null when the person cancels. */
-	pick(): Promise<SourceImage | null>;
-	/** A pick that finished while the system had stopped the app. */
-	interruptedPick(): Promise<SourceImage | null>;
-};
+/** Null when the person cancels. Rejects when the picker fails. */
+export type PickImage = () => Promise<SourceImage | null>;

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef } from "react";
-import { View } from "react-native";
+import { Dimensions, Platform, View } from "react-native";
 import { nativeObject } from "./manipulator";
 
 export const takePictureAsync = jest.fn();
@@ -9,24 +9,48 @@ export const Camera = {
 	requestCameraPermissionsAsync: jest.fn(),
 };
 
+/** `bound` is the facing whose picture shows, or null for a black preview. */
+export const cameraDevice = { bound: null, broken: new Set<string>() };
+
+const FRAME_MS = 16;
+
 export function allowCamera(granted: boolean): void {
 	for (const ask of Object.values(Camera)) ask.mockResolvedValue({ granted });
 }
 
-export function resetCamera(): void {
-	allowCamera(true);
-	takePictureAsync
-		.mockReset()
-		.mockImplementation(async () =>
-			nativeObject({ width: 1080, height: 1920, colour: [90, 90, 90, 255] }),
-		);
+export function cameraPhoto(width: number, height: number) {
+	return nativeObject({ width, height, colour: [90, 90, 90, 255] });
 }
 
-export function CameraView({ ref, onCameraReady, ...props }) {
-	const ready = useRef(onCameraReady);
+export function resetCamera(): void {
+	allowCamera(true);
+	cameraDevice.bound = null;
+	cameraDevice.broken.clear();
+	takePictureAsync.mockReset().mockImplementation(async () => {
+		// Only iOS crops the sensor's 3:4 frame to the preview.
+		const { width, height } = Dimensions.get("window");
+		const shape = Platform.OS === "ios" ? width / height : 3 / 4;
+		return cameraPhoto(Math.round(4000 * shape), 4000);
+	});
+}
+
+export function CameraView({ ref, onCameraReady, onMountError, ...props }) {
+	const atMount = useRef({ onCameraReady, onMountError, ...props });
 	useImperativeHandle(ref, () => ({ takePictureAsync }));
 	useEffect(() => {
-		ready.current();
+		const { facing, onCameraReady, onMountError } = atMount.current;
+		if (cameraDevice.broken.has(facing)) {
+			onMountError({ message: "Camera could not be started" });
+			return;
+		}
+		cameraDevice.bound = facing;
+		onCameraReady();
+		// Android can destroy a view after it has made the next, and then unbinds every camera.
+		return () => {
+			const unbind = () => Object.assign(cameraDevice, { bound: null });
+			if (Platform.OS === "android") setTimeout(unbind, FRAME_MS);
+			else unbind();
+		};
 	}, []);
 	return <View testID="camera" {...props} />;
 }

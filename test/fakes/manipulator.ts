@@ -1,4 +1,4 @@
-import UPNG from "@pdf-lib/upng";
+import { PNG } from "pngjs";
 import { step } from "./faults";
 import { contentOf, Paths, putFile } from "./fileSystem";
 
@@ -20,12 +20,12 @@ export function nativeObject<Fields>(fields: Fields) {
 
 export function decode(source: string | Bitmap): Bitmap {
 	const content = typeof source === "string" ? contentOf(source) : source;
-	if (content instanceof Uint8Array) {
-		const header = new DataView(content.buffer);
+	if (content[0] === 0x42 && content[1] === 0x4d) {
+		const header = new DataView(content.buffer, content.byteOffset);
 		const [blue, green, red] = content.slice(header.getUint32(10, true));
 		return {
 			width: header.getInt32(18, true),
-			height: header.getInt32(22, true),
+			height: Math.abs(header.getInt32(22, true)),
 			colour: [red, green, blue, 255],
 		};
 	}
@@ -38,9 +38,10 @@ function encode({ width, height, colour }: Bitmap, format: string) {
 	// JPEG has no alpha, so what is transparent turns black.
 	if (format === SaveFormat.JPEG)
 		return { width, height, colour: colour[3] ? colour : [0, 0, 0, 255] };
-	const rgba = new Uint8Array(width * height * 4);
-	for (let at = 0; at < rgba.length; at += 4) rgba.set(colour, at);
-	return UPNG.encode([rgba.buffer], width, height, 0);
+	const data = Buffer.alloc(width * height * 4, Buffer.from(colour));
+	return Uint8Array.from(
+		PNG.sync.write({ width, height, data }, { filterType: 4 }),
+	);
 }
 
 function imageRef(bitmap: Bitmap) {
@@ -61,7 +62,16 @@ export const ImageManipulator = {
 		const resize = ({ width, height }) =>
 			changes.push((bitmap) => ({ ...bitmap, width, height }));
 		return nativeObject({
-			crop: resize,
+			crop: ({ originX, originY, width, height }) =>
+				changes.push((bitmap) => {
+					if (
+						Math.min(originX, originY) < 0 ||
+						originX + width > bitmap.width ||
+						originY + height > bitmap.height
+					)
+						throw new Error("Invalid crop options");
+					return { ...bitmap, width, height };
+				}),
 			resize,
 			rotate: (degrees: number) =>
 				changes.push((bitmap) =>

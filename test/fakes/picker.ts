@@ -4,7 +4,6 @@ export const UIImagePickerPreferredAssetRepresentationMode = {
 	Compatible: "compatible",
 };
 export const launchImageLibraryAsync = jest.fn();
-export const getPendingResultAsync = jest.fn();
 export const requestMediaLibraryPermissionsAsync = jest.fn();
 
 let picked = 0;
@@ -28,7 +27,6 @@ export function resetPicker(): void {
 	launchImageLibraryAsync
 		.mockReset()
 		.mockImplementation(async () => pickerResult());
-	getPendingResultAsync.mockReset().mockResolvedValue(null);
 	requestMediaLibraryPermissionsAsync
 		.mockReset()
 		.mockResolvedValue({ granted: true });
