@@ -32,6 +32,7 @@ const MAX_CODE_LINE = 160;
 // Patterns see only one end of a line, so that a huge line costs no more than a short one.
 const HEAD = 60;
 const TAIL = 16;
+const MIN_WORDS_LENGTH = 15;
 
 export function startsListItem(text: string): boolean {
 	return LIST_MARKER.test(text);
@@ -59,18 +60,20 @@ export function looksLikeCode(text: string): boolean {
 }
 
 /** More than a label or a figure: a run of words, as in a line of prose. */
-export function isWordy(text: string): boolean {
-	return text.length >= 15 && SEVERAL_WORDS.test(text.slice(0, HEAD));
+export function hasSeveralWords(text: string): boolean {
+	return (
+		text.length >= MIN_WORDS_LENGTH && SEVERAL_WORDS.test(text.slice(0, HEAD))
+	);
 }
 
 /** Headings, names and addresses give most of their words a capital. */
-export function isTitled(line: string): boolean {
+export function isTitleCase(line: string): boolean {
 	const words = line.match(/\p{L}{4,}/gu) ?? [];
 	return words.filter(startsInLowerCase).length < words.length / 3;
 }
 
 /** The second line carries on a sentence that the first left open. */
-export function runsOn(line: string, next: string): boolean {
+export function continuesSentence(line: string, next: string): boolean {
 	return (
 		startsInLowerCase(next) && !endsSentence(line) && !startsListItem(next)
 	);

@@ -5,7 +5,7 @@ import { clearlyWraps, endsMidWord, fillsWidth } from "./wraps";
 /** Lines joined so far: the index of the last, and the two ends of their text. */
 type Run = { last: number; excerpt: string };
 /** How a break is closed: whether the line's last character goes, and what is put between. */
-type Joint = { dropsHyphen: boolean; separator: string };
+type Junction = { dropsHyphen: boolean; separator: string };
 
 const EXCERPT_END = 80;
 /** How many lines away a clear wrap still tells the width of the column. */
@@ -18,11 +18,11 @@ function excerptOf(text: string): string {
 		: text.slice(0, EXCERPT_END) + text.slice(-EXCERPT_END);
 }
 
-function jointBetween(
+function junctionBetween(
 	line: string,
 	next: string,
 	vocabulary: Set<string>,
-): Joint {
+): Junction {
 	if (!endsMidWord(line, next))
 		return {
 			dropsHyphen: false,
@@ -81,7 +81,7 @@ export function joinLines(text: string): string {
 				runs.push(above);
 				break;
 			}
-			const { dropsHyphen, separator } = jointBetween(
+			const { dropsHyphen, separator } = junctionBetween(
 				above.excerpt,
 				excerpt,
 				vocabulary,

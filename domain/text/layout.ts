@@ -6,7 +6,7 @@ import {
 	type Quad,
 	type Size,
 } from "../geometry";
-import { isWordy, runsOn } from "./cues";
+import { continuesSentence, hasSeveralWords } from "./cues";
 import { turnUpright } from "./order/cells";
 import { splitFacingPages } from "./order/facingPage";
 import { indentCode } from "./order/indentation";
@@ -14,7 +14,7 @@ import { removeLeaders } from "./order/leaders";
 import { type PrintedLine, splitParagraphs } from "./order/paragraphs";
 import { undoPerspective } from "./order/perspective";
 import { splitRegions } from "./order/regions";
-import { groupRows, joinDriftedRows, regroupTilted } from "./order/rows";
+import { deskewRows, groupRows, joinDriftedRows } from "./order/rows";
 import { sliceText } from "./slices";
 import { placeUnread, type UnreadLine } from "./unread";
 
@@ -30,14 +30,14 @@ export type TextLayout = {
 	unread: UnreadLine[];
 };
 
-const NOWHERE = cornersOf([0, 0, 0, 0]);
+const EMPTY_QUAD = cornersOf([0, 0, 0, 0]);
 
-function isPlaced({ x, y }: Point): boolean {
+function isFinitePoint({ x, y }: Point): boolean {
 	return Number.isFinite(x + y);
 }
 
 /** Sorted, so that ties fall the same way whatever order the engine used. */
-function tidied(lines: TextLine[]): TextLine[] {
+function normalized(lines: TextLine[]): TextLine[] {
 	return lines
 		.map((line) => {
 			const start = line.text.length - line.text.trimStart().length;
@@ -49,7 +49,7 @@ function tidied(lines: TextLine[]): TextLine[] {
 			return {
 				text,
 				doubts,
-				corners: line.corners.every(isPlaced) ? line.corners : NOWHERE,
+				corners: line.corners.every(isFinitePoint) ? line.corners : EMPTY_QUAD,
 			};
 		})
 		.sort(
@@ -63,15 +63,15 @@ function tidied(lines: TextLine[]): TextLine[] {
 /** The page's regions in reading order, then those of the labels that run another way. */
 function readRegions(lines: TextLine[]): PrintedLine[][][] {
 	if (lines.length === 0) return [];
-	const { cells, strays } = turnUpright(lines);
+	const { cells, rotated } = turnUpright(lines);
 	undoPerspective(cells);
 	return splitRegions(groupRows(cells))
-		.map(regroupTilted)
+		.map(deskewRows)
 		.map(joinDriftedRows)
 		.map(removeLeaders)
 		.map(splitParagraphs)
 		.map(indentCode)
-		.concat(readRegions(strays));
+		.concat(readRegions(rotated));
 }
 
 function appendBlock(layout: TextLayout, paragraph: PrintedLine[]): void {
@@ -105,7 +105,9 @@ function appendPage(layout: TextLayout, lines: TextLine[]): void {
 	for (const region of readRegions(lines))
 		region.forEach((paragraph, index) => {
 			const continues =
-				index === 0 && isWordy(lastLine) && runsOn(lastLine, paragraph[0].text);
+				index === 0 &&
+				hasSeveralWords(lastLine) &&
+				continuesSentence(lastLine, paragraph[0].text);
 			if (layout.blocks.length > 0)
 				layout.fullText += continues ? "\n" : "\n\n";
 			appendBlock(layout, paragraph);
@@ -118,7 +120,7 @@ function appendPage(layout: TextLayout, lines: TextLine[]): void {
  * page that the image's edge cuts off last.
  */
 export function layOutText(engineLines: TextLine[], image?: Size): TextLayout {
-	const lines = tidied(engineLines);
+	const lines = normalized(engineLines);
 	const layout: TextLayout = {
 		fullText: "",
 		blocks: [],

@@ -1,17 +1,20 @@
 import type { TextLine } from "../findings";
 import { type Box, boxAround, type Quad, type Size } from "../geometry";
 import { cutStrip } from "../strips";
-import { heightOf, lengthOf, shareInk, stitch } from "./stitch";
+import { heightOf, lengthOf, linesOverlap } from "./lineGeometry";
+import { stitch } from "./stitch";
 
 /** Holds a headline whole, or enough letters of a banner to match its two parts. */
 const OVERLAP = 400;
+/** The reading further from its piece's edge wins, unless the other covers this many times its area. */
+const CLEARLY_MORE_AREA = 1.5;
 
 /** A box's index for x or y: the direction in which the pieces follow one another. */
 type Axis = 0 | 1;
 /** The stretch of the axis that two neighbouring pieces both show. */
 type Seam = { axis: Axis; start: number; end: number };
 /** What the earlier and the later piece each read from the same print. */
-type Readings = { earlier: TextLine[]; later: TextLine[] };
+type Duplicates = { earlier: TextLine[]; later: TextLine[] };
 
 export function planPieces(image: Size): Box[] {
 	return cutStrip(image, OVERLAP);
@@ -40,14 +43,14 @@ function runsAlong({ corners: [a, b] }: TextLine, axis: Axis): boolean {
 }
 
 /** Matches by place and not by text, so that a line printed twice stays twice. */
-function matchReadings(earlier: TextLine[], later: TextLine[]): Readings[] {
-	let groups: Readings[] = earlier.map((line) => ({
+function matchDuplicates(earlier: TextLine[], later: TextLine[]): Duplicates[] {
+	let groups: Duplicates[] = earlier.map((line) => ({
 		earlier: [line],
 		later: [],
 	}));
 	for (const line of later) {
 		const touched = groups.filter((group) =>
-			group.earlier.some((other) => shareInk(line, other)),
+			group.earlier.some((other) => linesOverlap(line, other)),
 		);
 		groups = groups.filter((group) => !touched.includes(group));
 		groups.push({
@@ -58,20 +61,20 @@ function matchReadings(earlier: TextLine[], later: TextLine[]): Readings[] {
 	return groups;
 }
 
-function inkOf(lines: TextLine[]): number {
+function areaOf(lines: TextLine[]): number {
 	return lines.reduce((sum, line) => sum + lengthOf(line) * heightOf(line), 0);
 }
 
 /** Print that one piece could not read is no loss if the other piece read it. */
-function withoutUnread(readings: Readings): Readings {
+function withoutUnread(duplicates: Duplicates): Duplicates {
 	const isRead = ({ text }: TextLine) => text !== "";
-	const earlier = readings.earlier.filter(isRead);
-	const later = readings.later.filter(isRead);
-	return earlier.length + later.length > 0 ? { earlier, later } : readings;
+	const earlier = duplicates.earlier.filter(isRead);
+	const later = duplicates.later.filter(isRead);
+	return earlier.length + later.length > 0 ? { earlier, later } : duplicates;
 }
 
-function settle(readings: Readings, seam: Seam): TextLine[] {
-	const { earlier, later } = withoutUnread(readings);
+function resolveDuplicates(duplicates: Duplicates, seam: Seam): TextLine[] {
+	const { earlier, later } = withoutUnread(duplicates);
 	const all = [...earlier, ...later];
 	if (earlier.length === 0 || later.length === 0) return all;
 	const { start, end } = extentOf(all, seam.axis);
@@ -84,7 +87,7 @@ function settle(readings: Readings, seam: Seam): TextLine[] {
 	if (cutInBoth && along) return [stitch(all)];
 	const [clearer, other] =
 		roomInEarlier >= roomInLater ? [earlier, later] : [later, earlier];
-	return inkOf(other) > (cutInBoth ? 1 : 1.5) * inkOf(clearer)
+	return areaOf(other) > (cutInBoth ? 1 : CLEARLY_MORE_AREA) * areaOf(clearer)
 		? other
 		: clearer;
 }
@@ -109,8 +112,11 @@ export function mergePieces(
 			extentOf([line], axis).start < seam.end;
 		const placed = lines.map((line) => inImage(line, box));
 		settled.push(open.filter((line) => !reachesSeam(line)));
-		open = matchReadings(open.filter(reachesSeam), placed.filter(startsInSeam))
-			.flatMap((readings) => settle(readings, seam))
+		open = matchDuplicates(
+			open.filter(reachesSeam),
+			placed.filter(startsInSeam),
+		)
+			.flatMap((duplicates) => resolveDuplicates(duplicates, seam))
 			.concat(placed.filter((line) => !startsInSeam(line)));
 		reached = box[axis] + box[axis + 2];
 	}

@@ -1,60 +1,18 @@
 import type { TextLine } from "../findings";
-import { clamp, type Point } from "../geometry";
+import { clamp } from "../geometry";
+import { lengthOf, spanAlong } from "./lineGeometry";
 import { concatText, sliceText } from "./slices";
 
-type Outlined = Pick<TextLine, "corners">;
-
-/** A line seen from another: `start` and `end` run along that line, and the drops across it. */
-type Span = { start: number; end: number; startDrop: number; endDrop: number };
-
-function halfway(a: Point, b: Point): Point {
-	return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
-}
-
-export function lengthOf({ corners: [a, b] }: Outlined): number {
-	return Math.hypot(b.x - a.x, b.y - a.y);
-}
-
-export function heightOf({ corners: [a, , , d] }: Outlined): number {
-	return Math.hypot(d.x - a.x, d.y - a.y);
-}
-
-export function spanAlong(base: Outlined, { corners }: Outlined): Span {
-	const [a, b, , d] = base.corners;
-	const angle = Math.atan2(b.y - a.y, b.x - a.x);
-	const origin = halfway(a, d);
-	const [head, tail] = [
-		halfway(corners[0], corners[3]),
-		halfway(corners[1], corners[2]),
-	]
-		.map(({ x, y }) => ({
-			along:
-				(x - origin.x) * Math.cos(angle) + (y - origin.y) * Math.sin(angle),
-			drop: (y - origin.y) * Math.cos(angle) - (x - origin.x) * Math.sin(angle),
-		}))
-		.sort((p, q) => p.along - q.along);
-	return {
-		start: head.along,
-		end: tail.along,
-		startDrop: head.drop,
-		endDrop: tail.drop,
-	};
-}
-
-/** Whether two readings cover some of the same print, whatever they made of it. */
-export function shareInk(a: TextLine, b: TextLine): boolean {
-	const [long, short] = lengthOf(a) >= lengthOf(b) ? [a, b] : [b, a];
-	const { start, end, startDrop, endDrop } = spanAlong(long, short);
-	const from = Math.max(0, start);
-	const to = Math.min(lengthOf(long), end);
-	const height = Math.max(heightOf(a), heightOf(b));
-	if (to - from < Math.min(end - start, height) / 2) return false;
-	const share = ((from + to) / 2 - start) / (end - start || 1);
-	return Math.abs(startDrop + share * (endDrop - startDrop)) <= height / 2;
-}
+/** Overlaps up to `ratio` times the expected one, plus `extra` characters, are tried. */
+const MAX_OVERLAP = { ratio: 2, extra: 3 };
+const MIN_MATCH_LENGTH = 3;
+/** Matching characters forfeited for each character that an overlap differs from the expected one. */
+const OFFSET_PENALTY = 0.3;
+/** Parts that overlap by less than this many letters are separate words. */
+const MIN_SHARED_LETTERS = 0.5;
 
 /** The longest run of characters that agree when `tail` is laid over the last `overlap` of `head`. */
-function agreement(
+function longestMatch(
 	head: string,
 	tail: string,
 	overlap: number,
@@ -85,13 +43,14 @@ function splice(first: TextLine, second: TextLine, expected: number) {
 	};
 	for (
 		let overlap = 1;
-		overlap <= Math.min(longest, 2 * expected + 3);
+		overlap <=
+		Math.min(longest, MAX_OVERLAP.ratio * expected + MAX_OVERLAP.extra);
 		overlap++
 	) {
-		const { length, middle } = agreement(head, tail, overlap);
-		if (length < Math.min(3, overlap / 2)) continue;
+		const { length, middle } = longestMatch(head, tail, overlap);
+		if (length < Math.min(MIN_MATCH_LENGTH, overlap / 2)) continue;
 		const score =
-			(length - 0.3 * Math.abs(overlap - expected)) /
+			(length - OFFSET_PENALTY * Math.abs(overlap - expected)) /
 			Math.max(overlap, expected);
 		if (score > best.score) best = { score, overlap, middle };
 	}
@@ -109,7 +68,7 @@ function extend(head: TextLine, tail: TextLine): TextLine {
 		(head.text.length + tail.text.length) / (lengthOf(head) + lengthOf(tail));
 	const letters = shared * lettersPerPixel;
 	return {
-		...(letters < 0.5
+		...(letters < MIN_SHARED_LETTERS
 			? concatText(head, tail, head.text && " ")
 			: splice(head, tail, letters)),
 		corners: [

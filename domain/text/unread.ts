@@ -1,11 +1,10 @@
 import type { TextRange } from "../findings";
 import type { Quad } from "../geometry";
-import { heightOf, lengthOf, spanAlong } from "./stitch";
+import { heightOf, lengthOf, type Outlined, spanAlong } from "./lineGeometry";
 
 /** Print that an engine saw but could not read, and the offset in the text where it belongs. */
 export type UnreadLine = { corners: Quad; at: number };
 
-type Outlined = { corners: Quad };
 type ReadLine = Outlined & { block: number; range: TextRange };
 type ReadText = { fullText: string; lines: ReadLine[] };
 

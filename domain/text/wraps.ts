@@ -1,8 +1,8 @@
 import {
 	endsSentence,
 	endsWithAmount,
-	isTitled,
-	isWordy,
+	hasSeveralWords,
+	isTitleCase,
 	looksLikeCode,
 	startsInLowerCase,
 	startsListItem,
@@ -11,20 +11,30 @@ import {
 
 // Tells a line break that the page's width forced from one that the writer meant.
 
-/** Words that leave a sentence hanging. */
-const DANGLING = wordSet(`
+/** Words that never end a sentence. */
+const FUNCTION_WORDS = wordSet(`
 	a an the of to and or but nor for with from by at as than that into onto between
 	its their our your my whose is are was were has have had been
 `);
 /** Words that have a capital only at the start of a sentence. */
-const OPENERS = wordSet(`
+const SENTENCE_STARTERS = wordSet(`
 	The A An This That These Those There It We You He She They Our Your My If When While In On At
 	For To As All Each Every Some Please Do No What How Why
 `);
 /** Shorter lines in lower case are as likely to be a list. */
-const SHORTEST_PROSE = 24;
-const LONGEST_ROW = 60;
-const LONGEST_PRINTED_LINE = 130;
+const MIN_PROSE_LENGTH = 24;
+const MAX_ROW_LENGTH = 60;
+const MAX_LINE_LENGTH = 130;
+/** In characters: the line before a name, and how much longer the next may be. */
+const NAME_WRAP = { minLength: 35, maxGrowth: 10 };
+// Shares of the column's width. The less that the words show a wrap, the fuller the line must be.
+const MIN_FILL = {
+	beforeLowerCase: 0.7,
+	notHeading: 0.8,
+	beforeCapital: 0.85,
+	afterSentence: 0.97,
+};
+const MAX_FILL = 1.4;
 
 const CELL_GAP = /\t| {3}| \| |\.{4}/;
 const FIELD = /^[\p{L}][\p{L}.-]*(?: [\p{L}.]+){0,2} ?: \S/u;
@@ -44,9 +54,9 @@ export function endsMidWord(line: string, next: string): boolean {
 	return SPLIT_WORD.test(line.slice(-3)) && /^[\p{L}\p{N}]/u.test(next);
 }
 
-function dangles(line: string): boolean {
+function endsWithFunctionWord(line: string): boolean {
 	const word = lastWord(line);
-	return word !== "A" && DANGLING.has(word.toLowerCase());
+	return word !== "A" && FUNCTION_WORDS.has(word.toLowerCase());
 }
 
 /** Blank lines, list items, rows, code and form fields keep their line to themselves. */
@@ -62,60 +72,73 @@ function standApart(line: string, next: string): boolean {
 		return true;
 	if (
 		FIELD.test(next) &&
-		(FIELD.test(line) || (!startsInLowerCase(next) && !dangles(line)))
+		(FIELD.test(line) ||
+			(!startsInLowerCase(next) && !endsWithFunctionWord(line)))
 	)
 		return true;
-	if (endsWithAmount(next) && !startsInLowerCase(next) && !dangles(line))
+	if (
+		endsWithAmount(next) &&
+		!startsInLowerCase(next) &&
+		!endsWithFunctionWord(line)
+	)
 		return true;
-	if (CONTACT.test(next) && !dangles(line)) return true;
+	if (CONTACT.test(next) && !endsWithFunctionWord(line)) return true;
 	if (!FIGURE_END.test(line) && !endsWithAmount(line)) return false;
-	if (line.length <= LONGEST_ROW && (FIGURE_END.test(next) || isTitled(line)))
+	if (
+		line.length <= MAX_ROW_LENGTH &&
+		(FIGURE_END.test(next) || isTitleCase(line))
+	)
 		return true;
 	const inSentence =
-		line.length > LONGEST_ROW || dangles(line.slice(0, line.lastIndexOf(" ")));
+		line.length > MAX_ROW_LENGTH ||
+		endsWithFunctionWord(line.slice(0, line.lastIndexOf(" ")));
 	return endsWithAmount(line) && !(inSentence && startsInLowerCase(next));
 }
 
 /** A long line that stops on a plain word, then a name that finishes the sentence. */
 function wrapsAtName(line: string, next: string): boolean {
 	return (
-		line.length >= 35 &&
-		line.length <= LONGEST_PRINTED_LINE &&
-		next.length <= line.length + 10 &&
+		line.length >= NAME_WRAP.minLength &&
+		line.length <= MAX_LINE_LENGTH &&
+		next.length <= line.length + NAME_WRAP.maxGrowth &&
 		/^\p{Ll}+,?$/u.test(lastWord(line)) &&
 		endsSentence(next) &&
-		!isTitled(line) &&
-		!OPENERS.has(firstWord(next))
+		!isTitleCase(line) &&
+		!SENTENCE_STARTERS.has(firstWord(next))
 	);
 }
 
 /** The two lines' own words show that a sentence crosses the break. */
 export function clearlyWraps(line: string, next: string): boolean {
 	if (standApart(line, next)) return false;
-	if (endsMidWord(line, next)) return !line.startsWith("-") || isWordy(line);
-	if (!isWordy(line)) return false;
-	if (dangles(line)) return !OPENERS.has(firstWord(next));
+	if (endsMidWord(line, next))
+		return !line.startsWith("-") || hasSeveralWords(line);
+	if (!hasSeveralWords(line)) return false;
+	if (endsWithFunctionWord(line))
+		return !SENTENCE_STARTERS.has(firstWord(next));
 	if (!startsInLowerCase(next)) return wrapsAtName(line, next);
-	return line.length >= SHORTEST_PROSE && !line.endsWith(":");
+	return line.length >= MIN_PROSE_LENGTH && !line.endsWith(":");
 }
 
 /** In prose wrapped at about `width` characters, the next word would not have fitted on the line. */
 export function fillsWidth(line: string, next: string, width: number): boolean {
 	if (
 		standApart(line, next) ||
-		line.length > Math.min(1.4 * width, LONGEST_PRINTED_LINE)
+		line.length > Math.min(MAX_FILL * width, MAX_LINE_LENGTH)
 	)
 		return false;
 	const filled = (line.length + 1 + firstWord(next).length) / width;
-	if (startsInLowerCase(next)) return filled > 0.7;
+	if (startsInLowerCase(next)) return filled > MIN_FILL.beforeLowerCase;
 	if (endsSentence(line))
 		return (
-			filled > 0.97 &&
-			(endsSentence(next) || !isTitled(next) || next.length > 0.8 * width)
+			filled > MIN_FILL.afterSentence &&
+			(endsSentence(next) ||
+				!isTitleCase(next) ||
+				next.length > MIN_FILL.notHeading * width)
 		);
 	return (
-		filled > 0.85 &&
-		!OPENERS.has(firstWord(next)) &&
+		filled > MIN_FILL.beforeCapital &&
+		!SENTENCE_STARTERS.has(firstWord(next)) &&
 		line !== line.toUpperCase()
 	);
 }

@@ -1,11 +1,12 @@
 import type { TextLine } from "../../findings";
-import { isWordy } from "../cues";
+import { hasSeveralWords } from "../cues";
 
 /** A line on the straightened page, where x runs along the text and y down the page. */
 export type Cell = {
 	line: TextLine;
 	text: string;
-	wordy: boolean;
+	/** Whether the text is a run of words, and more than a label or a figure. */
+	multiword: boolean;
 	left: number;
 	right: number;
 	middle: number;
@@ -14,12 +15,17 @@ export type Cell = {
 	slope: number;
 };
 
-const SECTORS = 24;
-/** A line turned further than this from the page's direction is a label apart from it. */
-const STRAY = Math.cos((35 * Math.PI) / 180);
+/** Bins in the histogram of line directions. */
+const ANGLE_BINS = 24;
+/** A line turned more than 35 degrees from the page's direction is read apart, as an axis label is. */
+const MIN_ALIGNED_COSINE = Math.cos((35 * Math.PI) / 180);
+/** The direction of a box around fewer characters is an engine's guess. */
+const MIN_LETTERS_FOR_DIRECTION = 3;
+/** Aspect is a box's height over its width. */
+const VERTICAL_LABEL = { minLetters: 4, minAspect: 2, aspectPerLetter: 0.25 };
 
 /** A line's two sides as vectors: (dx, dy) along the text, and (downX, downY) down its letters. */
-type Stroke = {
+type LineAxes = {
 	line: TextLine;
 	dx: number;
 	dy: number;
@@ -28,7 +34,7 @@ type Stroke = {
 	length: number;
 };
 
-function strokeOf(line: TextLine): Stroke {
+function axesOf(line: TextLine): LineAxes {
 	const { corners } = line;
 	const dx = (corners[1].x - corners[0].x + corners[2].x - corners[3].x) / 2;
 	const dy = (corners[1].y - corners[0].y + corners[2].y - corners[3].y) / 2;
@@ -38,9 +44,14 @@ function strokeOf(line: TextLine): Stroke {
 	const height = Math.hypot(downX, downY);
 	// A box tall enough to hold its letters end to end is a vertical label whose corners were not turned.
 	if (
-		line.text.length > 3 &&
+		line.text.length >= VERTICAL_LABEL.minLetters &&
 		length > 0 &&
-		height > length * Math.max(2, line.text.length / 4)
+		height >
+			length *
+				Math.max(
+					VERTICAL_LABEL.minAspect,
+					VERTICAL_LABEL.aspectPerLetter * line.text.length,
+				)
 	)
 		return {
 			line,
@@ -54,21 +65,21 @@ function strokeOf(line: TextLine): Stroke {
 }
 
 /** The way that most characters run. A plain mean would be pulled aside by vertical labels. */
-function mainDirection(strokes: Stroke[]): { cos: number; sin: number } {
-	const sectors = Array.from({ length: SECTORS }, () => ({ x: 0, y: 0 }));
-	for (const { line, dx, dy, length } of strokes) {
+function mainDirection(axes: LineAxes[]): { cos: number; sin: number } {
+	const bins = Array.from({ length: ANGLE_BINS }, () => ({ x: 0, y: 0 }));
+	for (const { line, dx, dy, length } of axes) {
 		if (length === 0) continue;
 		const turns = Math.atan2(dy, dx) / (2 * Math.PI) + 1;
-		const sector = sectors[Math.round(turns * SECTORS) % SECTORS];
-		sector.x += (dx / length) * line.text.length;
-		sector.y += (dy / length) * line.text.length;
+		const bin = bins[Math.round(turns * ANGLE_BINS) % ANGLE_BINS];
+		bin.x += (dx / length) * line.text.length;
+		bin.y += (dy / length) * line.text.length;
 	}
 	let best = { cos: 1, sin: 0, votes: 0 };
-	sectors.forEach((sector, index) => {
-		const before = sectors[(index + SECTORS - 1) % SECTORS];
-		const after = sectors[(index + 1) % SECTORS];
-		const x = before.x + sector.x + after.x;
-		const y = before.y + sector.y + after.y;
+	bins.forEach((bin, index) => {
+		const before = bins[(index + ANGLE_BINS - 1) % ANGLE_BINS];
+		const after = bins[(index + 1) % ANGLE_BINS];
+		const x = before.x + bin.x + after.x;
+		const y = before.y + bin.y + after.y;
 		const votes = Math.hypot(x, y);
 		if (votes > best.votes) best = { cos: x / votes, sin: y / votes, votes };
 	});
@@ -77,26 +88,25 @@ function mainDirection(strokes: Stroke[]): { cos: number; sin: number } {
 
 /** The direction in which the text runs, in degrees clockwise from left to right. */
 export function readingAngle(lines: TextLine[]): number {
-	const { cos, sin } = mainDirection(lines.map(strokeOf));
+	const { cos, sin } = mainDirection(lines.map(axesOf));
 	return (Math.atan2(sin, cos) * 180) / Math.PI;
 }
 
-/** Turns the page so that its text runs left to right. Lines that run another way are strays. */
+/** Turns the page so that its text runs left to right. Lines that run another way are set aside. */
 export function turnUpright(lines: TextLine[]): {
 	cells: Cell[];
-	strays: TextLine[];
+	rotated: TextLine[];
 } {
-	const strokes = lines.map(strokeOf);
-	const { cos, sin } = mainDirection(strokes);
+	const axes = lines.map(axesOf);
+	const { cos, sin } = mainDirection(axes);
 	const cells: Cell[] = [];
-	const strays: TextLine[] = [];
-	for (const { line, dx, dy, downX, downY, length } of strokes) {
+	const rotated: TextLine[] = [];
+	for (const { line, dx, dy, downX, downY, length } of axes) {
 		const along = dx * cos + dy * sin;
 		const across = dy * cos - dx * sin;
-		const follows = along >= STRAY * length;
-		// The direction of a box around one or two characters is an engine's guess.
-		if (!follows && line.text.length > 2) {
-			strays.push(line);
+		const aligned = along >= MIN_ALIGNED_COSINE * length;
+		if (!aligned && line.text.length >= MIN_LETTERS_FOR_DIRECTION) {
+			rotated.push(line);
 			continue;
 		}
 		const { corners } = line;
@@ -106,23 +116,23 @@ export function turnUpright(lines: TextLine[]): {
 			corners[0].y / 4 + corners[1].y / 4 + corners[2].y / 4 + corners[3].y / 4;
 		const width = Math.max(
 			Math.abs(along),
-			follows ? 0 : Math.abs(downX * cos + downY * sin),
+			aligned ? 0 : Math.abs(downX * cos + downY * sin),
 		);
 		const height = Math.max(
 			Math.abs(downY * cos - downX * sin),
-			follows ? 1 : Math.abs(across),
+			aligned ? 1 : Math.abs(across),
 		);
 		const centre = x * cos + y * sin;
 		cells.push({
 			line,
 			text: line.text,
-			wordy: isWordy(line.text),
+			multiword: hasSeveralWords(line.text),
 			left: centre - width / 2,
 			right: centre + width / 2,
 			middle: y * cos - x * sin,
 			height,
-			slope: follows && along > 0 ? across / along : 0,
+			slope: aligned && along > 0 ? across / along : 0,
 		});
 	}
-	return { cells, strays };
+	return { cells, rotated };
 }

@@ -1,16 +1,23 @@
 import type { Cell } from "./cells";
-import { placeInRow, type Row } from "./rows";
+import { insertionIndex, type Row } from "./rows";
 
-/** A strip of blank paper down the rows `from` up to `to`. */
+/** A vertical strip of white space down the rows `from` up to `to`: a candidate for an XY-cut. */
 export type Channel = { left: number; right: number; from: number; to: number };
 
 type Gap = { left: number; right: number };
-type OpenChannel = Channel & { flankedRows: number };
+type OpenChannel = Channel & { twoSidedRows: number };
 
 const CLOSED: Gap = { left: Infinity, right: -Infinity };
+const MIN_TWO_SIDED_ROWS = 2;
+
+// In line heights.
+const MIN_DISPLAY_HEIGHT = 1.6;
+const MAX_BOX_OVERLAP = 0.2;
+const BLOCKED_WIDTH = 0.1;
+const CLEAR_WIDTH = 0.5;
 
 export function isDisplayType({ height }: Cell, lineHeight: number): boolean {
-	return height > 1.6 * lineHeight;
+	return height > MIN_DISPLAY_HEIGHT * lineHeight;
 }
 
 /** The blank before a row's cell. A space in a headline is no gap, though it is as wide as a gutter. */
@@ -30,7 +37,7 @@ function gapBefore({ cells }: Row, index: number, lineHeight: number): Gap {
 	return inHeadline ? CLOSED : gap;
 }
 
-/** Columns whose baselines are half a line apart take turns at making rows, and flank each other. */
+/** Columns whose baselines are half a line apart fall in alternate rows, so the next row bounds the gap. */
 function boundedBy(below: Row, gap: Gap): Gap {
 	const { left } = below.cells[0];
 	const { right } = below.cells[below.cells.length - 1];
@@ -42,8 +49,12 @@ function boundedBy(below: Row, gap: Gap): Gap {
 }
 
 /** Engines pad their boxes, so the two sides of a narrow gutter may overlap a little. */
-function isPassable(left: number, right: number, lineHeight: number): boolean {
-	return right - left >= -0.2 * lineHeight;
+function isWideEnough(
+	left: number,
+	right: number,
+	lineHeight: number,
+): boolean {
+	return right - left >= -MAX_BOX_OVERLAP * lineHeight;
 }
 
 function extendUpwards(
@@ -55,12 +66,12 @@ function extendUpwards(
 		const row = rows[channel.from - 1];
 		const gap = gapBefore(
 			row,
-			placeInRow(row, (channel.left + channel.right) / 2),
+			insertionIndex(row, (channel.left + channel.right) / 2),
 			lineHeight,
 		);
 		const left = Math.max(channel.left, gap.left);
 		const right = Math.min(channel.right, gap.right);
-		if (!isPassable(left, right, lineHeight)) return;
+		if (!isWideEnough(left, right, lineHeight)) return;
 		channel.left = left;
 		channel.right = right;
 		channel.from--;
@@ -81,27 +92,28 @@ function passThrough(
 	let first = 0;
 	for (let at = 0; at <= row.cells.length; at++) {
 		let gap = gapBefore(row, at, lineHeight);
-		if (!isPassable(gap.left, gap.right, lineHeight)) continue;
+		if (!isWideEnough(gap.left, gap.right, lineHeight)) continue;
 		if (below && below.top < row.bottom) gap = boundedBy(below, gap);
-		const flanked = gap.right - gap.left < Infinity ? 1 : 0;
+		const twoSided = gap.right - gap.left < Infinity ? 1 : 0;
 		while (
 			first < open.length &&
-			!isPassable(gap.left, open[first].right, lineHeight)
+			!isWideEnough(gap.left, open[first].right, lineHeight)
 		)
 			first++;
-		const carried = passed.length;
+		const passedBefore = passed.length;
 		for (
 			let each = first;
-			each < open.length && isPassable(open[each].left, gap.right, lineHeight);
+			each < open.length &&
+			isWideEnough(open[each].left, gap.right, lineHeight);
 			each++
 		) {
 			const channel = open[each];
 			const left = Math.max(channel.left, gap.left);
 			const right = Math.min(channel.right, gap.right);
-			// Squeezing past an intruder would move a clear channel off its course, so it ends instead.
+			// A wide channel ends at a line that nearly blocks it, since narrowing would shift its centre.
 			if (
-				right - left < 0.1 * lineHeight &&
-				channel.right - channel.left > 0.5 * lineHeight
+				right - left < BLOCKED_WIDTH * lineHeight &&
+				channel.right - channel.left > CLEAR_WIDTH * lineHeight
 			)
 				continue;
 			channel.to = to;
@@ -110,16 +122,16 @@ function passThrough(
 				right,
 				from: channel.from,
 				to,
-				flankedRows: channel.flankedRows + flanked,
+				twoSidedRows: channel.twoSidedRows + twoSided,
 			});
 		}
-		if (flanked && passed.length === carried)
+		if (twoSided && passed.length === passedBefore)
 			passed.push({
 				left: gap.left,
 				right: gap.right,
 				from: index,
 				to,
-				flankedRows: 1,
+				twoSidedRows: 1,
 			});
 	}
 	return passed;
@@ -136,7 +148,7 @@ export function findChannels(rows: Row[], lineHeight: number): Channel[] {
 	}
 	const channels = ended
 		.concat(open)
-		.filter(({ flankedRows }) => flankedRows >= 2);
+		.filter(({ twoSidedRows }) => twoSidedRows >= MIN_TWO_SIDED_ROWS);
 	for (const channel of channels) extendUpwards(channel, rows, lineHeight);
 	return channels;
 }

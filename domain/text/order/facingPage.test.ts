@@ -58,6 +58,21 @@ test("a slice of the facing page comes last and apart, on either side and any wa
 
 test.each([
 	[
+		"two columns in another language",
+		[0, 400].flatMap((x) =>
+			stackAt(
+				[
+					"steht die alte Muehle am Fluss.",
+					"dort mahlt der Mueller das Korn",
+					"und wartet auf den naechsten",
+					`seiner ${x} Wagen aus der Stadt`,
+				],
+				x,
+				0,
+			),
+		),
+	],
+	[
 		"two columns",
 		[
 			...stackAt(wrappedProse(8, 36, 1), 1, 0),

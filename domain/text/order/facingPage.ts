@@ -1,9 +1,9 @@
 import type { TextLine } from "../../findings";
 import type { Point, Size } from "../../geometry";
-import { isWordy, startsInLowerCase, startsListItem } from "../cues";
+import { hasSeveralWords, startsInLowerCase, startsListItem } from "../cues";
 import { isCommonWord } from "../dictionary";
+import { heightOf, lengthOf } from "../lineGeometry";
 import { count, median, quantile, shareOf } from "../statistics";
-import { heightOf, lengthOf } from "../stitch";
 import { readingAngle } from "./cells";
 
 // A photo of a book often shows a slice of the facing page. The first column of a closely cropped
@@ -70,9 +70,24 @@ function runsIntoEdge({ line, near, far, height }: EdgeLine): boolean {
 	return near < NEAR_EDGE * height && far - near > lengthOf(line) / 2;
 }
 
-function hasBrokenWord({ line, startsAtEdge }: EdgeLine): boolean {
-	const word = (startsAtEdge ? /^[a-z]+/ : /\b[a-z]+$/).exec(line.text);
-	return word !== null && !isCommonWord(word[0]);
+/** Hyphenation and other languages give unlisted words too, so the page's own share is the baseline. */
+function cutsThroughWords(atEdge: EdgeLine[], body: TextLine[]): boolean {
+	const outerWord = atEdge[0].startsAtEdge ? /^[a-z]+/ : /\b[a-z]+$/;
+	const isBroken = ({ text }: TextLine) => {
+		const word = outerWord.exec(text);
+		return word && !isCommonWord(word[0]);
+	};
+	return (
+		shareOf(atEdge, ({ near, height }) => near < ON_EDGE * height) >=
+			MIN_SHARE.onEdge &&
+		shareOf(atEdge, ({ line }) => isBroken(line)) - shareOf(body, isBroken) >=
+			MIN_SHARE.brokenWords
+	);
+}
+
+function degreesBetween(a: TextLine[], b: TextLine[]): number {
+	const difference = Math.abs(readingAngle(a) - readingAngle(b));
+	return Math.min(difference, 360 - difference);
 }
 
 function isWrappedProse(lines: TextLine[]): boolean {
@@ -123,7 +138,7 @@ function sliceAt(edge: Edge, lines: TextLine[]): TextLine[] {
 	)
 		return [];
 	const { slice, page, crossing } = splitAtSlice(measured, atEdge);
-	const body = page.filter(({ text }) => isWordy(text));
+	const body = page.filter(({ text }) => hasSeveralWords(text));
 	if (
 		body.length < MIN_LINES ||
 		crossing.length > MAX_CROSSING_SHARE * page.length ||
@@ -138,20 +153,15 @@ function sliceAt(edge: Edge, lines: TextLine[]): TextLine[] {
 		);
 	// The bubbles of a chat take turns.
 	if (shareOf(atEdge, isBesidePage) < MIN_SHARE.besidePage) return [];
-	const cutsWords =
-		shareOf(atEdge, hasBrokenWord) >= MIN_SHARE.brokenWords &&
-		shareOf(atEdge, ({ near, height }) => near < ON_EDGE * height) >=
-			MIN_SHARE.onEdge;
 	const isNarrow =
 		quantile(slice.map(lengthOf), 1) <
 		MAX_WIDTH_RATIO * quantile(body.map(lengthOf), 1);
-	const slopesApart =
-		Math.abs(
-			Math.sin(((readingAngle(slice) - readingAngle(body)) * Math.PI) / 180),
-		) > Math.sin((MIN_ANGLE * Math.PI) / 180);
-	// The page must stand without the slice, as a table's other columns would not.
-	const standsAlone = slopesApart || isWrappedProse(body);
-	return standsAlone && (cutsWords || isNarrow) ? slice : [];
+	// A table's other columns are neither prose nor at an angle to its first.
+	const isOtherPage =
+		degreesBetween(slice, body) > MIN_ANGLE || isWrappedProse(body);
+	return isOtherPage && (isNarrow || cutsThroughWords(atEdge, body))
+		? slice
+		: [];
 }
 
 /** The whole page's lines, and then those that each edge of the photo cuts off beside it. */

@@ -1,5 +1,5 @@
 import { clamp } from "../../geometry";
-import { isWordy, looksLikeCode } from "../cues";
+import { hasSeveralWords, looksLikeCode } from "../cues";
 import { count, shareOf, weightedMedian } from "../statistics";
 import type { PrintedLine } from "./paragraphs";
 
@@ -27,7 +27,7 @@ function findListings(paragraphs: PrintedLine[][]): PrintedLine[][] {
 		const [{ text, left, letterWidth }] = paragraph;
 		const continues =
 			listing.length > 0 &&
-			(!isWordy(text) || left - listing[0].left > letterWidth);
+			(!hasSeveralWords(text) || left - listing[0].left > letterWidth);
 		if (continues || shareOf(paragraph, isCode) >= MIN_CODE_SHARE)
 			listing.push(...paragraph);
 		else listings.push([]);

@@ -12,6 +12,8 @@ const PAGE_NUMBER = /([ .·…]+)(\d{1,4}|[ivxl]{1,6})$/i;
 /** Dots that touch neither side, which can be no full stop or decimal point. */
 const LOOSE_DOTS = /^ .+ $/;
 const DECIMAL_POINT = /(?:^|\.\.) \.$/;
+/** One dot straight after the title is its own, as in "etc.", unless other rows show leaders. */
+const FULL_STOP = ". ";
 const MIN_ENTRIES = 3;
 const MAX_ENTRY_LENGTH = 200;
 /** In line heights: the least room between a title and its page number. */
@@ -96,10 +98,12 @@ export function removeLeaders(region: Row[]): Row[] {
 			)
 			.map((entry) => [entry.row, entry]),
 	);
+	const hasLeaders = entries.some(
+		({ dots }) => dots !== " " && dots !== FULL_STOP,
+	);
 	return region.map((row) => {
 		const entry = byRow.get(row);
-		// One dot straight after the title is its own, as in "etc.".
-		return entry && entry.dots !== ". "
+		return entry && (entry.dots !== FULL_STOP || hasLeaders)
 			? withoutRange(row, entry.start, entry.start + entry.dots.length)
 			: withoutLeader(row);
 	});

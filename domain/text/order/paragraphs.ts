@@ -1,8 +1,8 @@
 import {
+	continuesSentence,
 	endsSentence,
-	isWordy,
+	hasSeveralWords,
 	looksLikeCode,
-	runsOn,
 	startsInLowerCase,
 	startsListItem,
 } from "../cues";
@@ -24,9 +24,31 @@ export type PrintedLine = {
 };
 
 /** Lines further apart than this many line heights are never one paragraph. */
-const WIDEST_PITCH = 3.2;
+const MAX_PITCH = 3.2;
+const MIN_PITCH = 0.6;
+/** Below the median, since short paragraphs make half of the pitches wide. */
+const USUAL_PITCH_QUANTILE = 0.3;
+/** A pitch is wider than another when it passes `ratio` times that one by `extra` line heights. */
+const WIDER_PITCH = { ratio: 1.2, extra: 0.15 };
+/** This many times the usual pitch parts paragraphs even in the middle of a sentence. */
+const BLANK_LINE_PITCH_RATIO = 1.7;
+/** Type is larger when both measures grow by these ratios. */
+const SIZE_CHANGE = { height: 1.4, letterWidth: 1.3 };
+/** Boxes within these ratios of the median height hold body text. */
+const BODY_HEIGHT = { min: 0.65, max: 1.4 };
+/** The most that a box is taken to exceed its type's size, as a ratio. */
+const MAX_BOX_PADDING = 1.15;
 
-/** The longest cell speaks for the row, so a drop capital or a bullet doesn't set its size. */
+// First-line indents. Lengths are in line heights.
+const MIN_INDENT = 0.5;
+const MAX_INDENT = 6;
+const MARGIN_TOLERANCE = 0.4;
+const MIN_LAST_LINE_SHORTFALL = 4;
+/** The margin is sought in this many lines above and below. */
+const MARGIN_WINDOW = 3;
+const MIN_MARGIN_LINES = 2;
+
+/** The row's size is its longest cell's, not that of a drop capital or a bullet. */
 function printedLine({ cells }: Row): PrintedLine {
 	const main = cells.reduce((a, b) => (b.text.length > a.text.length ? b : a));
 	return {
@@ -49,9 +71,9 @@ function printedLine({ cells }: Row): PrintedLine {
 function changesSize(a: PrintedLine, b: PrintedLine): boolean {
 	const [small, large] = a.height < b.height ? [a, b] : [b, a];
 	return (
-		large.height > 1.4 * small.height &&
-		large.letterWidth > 1.3 * small.letterWidth &&
-		!runsOn(a.text, b.text)
+		large.height > SIZE_CHANGE.height * small.height &&
+		large.letterWidth > SIZE_CHANGE.letterWidth * small.letterWidth &&
+		!continuesSentence(a.text, b.text)
 	);
 }
 
@@ -59,25 +81,28 @@ function isIndented(lines: PrintedLine[], index: number): boolean {
 	const line = lines[index];
 	const above = lines[index - 1];
 	if (startsInLowerCase(line.text) || startsListItem(line.text)) return false;
-	const near = lines.slice(Math.max(0, index - 3), index + 4);
+	const near = lines.slice(
+		Math.max(0, index - MARGIN_WINDOW),
+		index + MARGIN_WINDOW + 1,
+	);
 	const outdented = near.filter(
 		({ left }) =>
-			line.left - left > 0.5 * line.height &&
-			line.left - left < 6 * line.height,
+			line.left - left > MIN_INDENT * line.height &&
+			line.left - left < MAX_INDENT * line.height,
 	);
 	// Centred lines share no margin, and the margin of a hanging list holds only its markers.
 	const margin = outdented.filter(
 		({ left, text }) =>
 			!startsListItem(text) &&
-			isWordy(text) &&
-			Math.abs(left - outdented[0].left) < 0.4 * line.height,
+			hasSeveralWords(text) &&
+			Math.abs(left - outdented[0].left) < MARGIN_TOLERANCE * line.height,
 	);
-	if (margin.length < 2) return false;
+	if (margin.length < MIN_MARGIN_LINES) return false;
 	const aboveEndsEarly = near.some(
-		({ right }) => right - above.right > 4 * line.height,
+		({ right }) => right - above.right > MIN_LAST_LINE_SHORTFALL * line.height,
 	);
 	const returnsToMargin = margin.includes(lines[index + 1]);
-	// Engines often miss a full stop, and then the shape must speak for itself.
+	// Engines often miss a full stop, so without one every sign of an indent must be there.
 	if (!endsSentence(above.text))
 		return returnsToMargin && outdented.includes(above) && aboveEndsEarly;
 	return returnsToMargin || margin.includes(above) || aboveEndsEarly;
@@ -87,26 +112,31 @@ function isIndented(lines: PrintedLine[], index: number): boolean {
 function pitchesOf(lines: PrintedLine[]): number[] {
 	const usual = median(lines.map(({ height }) => height));
 	const sizeOf = ({ height }: PrintedLine) =>
-		height > 0.65 * usual && height < 1.4 * usual ? usual : height;
+		height > BODY_HEIGHT.min * usual && height < BODY_HEIGHT.max * usual
+			? usual
+			: height;
 	return lines.slice(1).map((line, index) => {
 		const above = lines[index];
 		const size = Math.max(
 			(sizeOf(above) + sizeOf(line)) / 2,
-			Math.min(above.height, line.height) / 1.15,
+			Math.min(above.height, line.height) / MAX_BOX_PADDING,
 		);
 		return (line.middle - above.middle) / size;
 	});
 }
 
 function isWider(pitch: number, than: number): boolean {
-	return pitch > 1.2 * than + 0.15;
+	return pitch > WIDER_PITCH.ratio * than + WIDER_PITCH.extra;
 }
 
 /** Parts a region's rows at wide gaps, changes of size and first-line indents. */
 export function splitParagraphs(rows: Row[]): PrintedLine[][] {
 	const lines = rows.map(printedLine);
 	const pitches = pitchesOf(lines);
-	const usualPitch = Math.max(0.6, quantile(pitches, 0.3));
+	const usualPitch = Math.max(
+		MIN_PITCH,
+		quantile(pitches, USUAL_PITCH_QUANTILE),
+	);
 
 	function startsParagraph(index: number): boolean {
 		const above = lines[index - 1];
@@ -122,9 +152,12 @@ export function splitParagraphs(rows: Row[]): PrintedLine[][] {
 					Math.min(pitches[index - 2] ?? pitch, pitches[index] ?? pitch),
 				)
 			);
-		if (pitch > WIDEST_PITCH) return true;
+		if (pitch > MAX_PITCH) return true;
 		if (spaced)
-			return pitch > 1.7 * usualPitch || !runsOn(above.text, line.text);
+			return (
+				pitch > BLANK_LINE_PITCH_RATIO * usualPitch ||
+				!continuesSentence(above.text, line.text)
+			);
 		return (
 			(changesSize(above, line) || isIndented(lines, index)) &&
 			!(looksLikeCode(above.text) && looksLikeCode(line.text))

@@ -2,49 +2,59 @@ import { clamp } from "../../geometry";
 import { median, weightedMedian } from "../statistics";
 import type { Cell } from "./cells";
 
-/** Lines that are parallel on paper fan out in a photo: slope = base + spread × offset. */
-type Fan = { base: number; spread: number };
-type Ray = { offset: number; slope: number; weight: number };
+/** Lines that are parallel on paper converge in a photo: slope = base + gradient × offset. */
+type SlopeModel = { base: number; gradient: number };
+type SlopeSample = { offset: number; slope: number; weight: number };
 
 /** Slopes further than this from the fit count for less and less. */
 const SLOPE_NOISE = 0.03;
 /** The far side of a page is never taken to be under a third of the near side's size. */
-const MOST_FORESHORTENING = 0.5;
-const SHORTEST_MARGIN = 4;
+const MAX_FORESHORTENING = 0.5;
+const MIN_MARGIN_LINES = 4;
+/** Regularises the fit, as a share of the text's reach from its centre. */
+const RIDGE = 0.04;
+/** Bounds the work for each line on a page of scattered labels. */
+const MAX_OPEN_MARGINS = 30;
 
-function fitFan(rays: Ray[], reach: number): Fan {
+// The lines of one margin, in line heights.
+const MIN_LINE_LENGTH = 5;
+const MAX_MARGIN_GAP = 5;
+const MARGIN_TOLERANCE = 0.6;
+
+/** Iteratively reweighted least squares with Cauchy weights, so that stray slopes count for little. */
+function fitSlopes(samples: SlopeSample[], reach: number): SlopeModel {
 	let base = weightedMedian(
-		rays.map(({ slope, weight }) => ({ value: slope, weight })),
+		samples.map(({ slope, weight }) => ({ value: slope, weight })),
 	);
-	let spread = 0;
+	let gradient = 0;
 	for (const noise of [3 * SLOPE_NOISE, SLOPE_NOISE, SLOPE_NOISE / 2]) {
 		let total = 0;
 		let offsets = 0;
 		let slopes = 0;
 		let squares = 0;
 		let products = 0;
-		for (const { offset, slope, weight } of rays) {
-			const miss = (slope - base - spread * offset) / noise;
-			const trust = weight / (1 + miss * miss);
-			total += trust;
-			offsets += trust * offset;
-			slopes += trust * slope;
-			squares += trust * offset * offset;
-			products += trust * offset * slope;
+		for (const { offset, slope, weight } of samples) {
+			const residual = (slope - base - gradient * offset) / noise;
+			const robustWeight = weight / (1 + residual * residual);
+			total += robustWeight;
+			offsets += robustWeight * offset;
+			slopes += robustWeight * slope;
+			squares += robustWeight * offset * offset;
+			products += robustWeight * offset * slope;
 		}
 		if (total === 0) break;
-		// The last term keeps rays that lie close together from implying a wild fan.
+		// The ridge term keeps samples that lie close together from implying a steep gradient.
 		const variance =
-			squares - (offsets * offsets) / total + total * (0.04 * reach) ** 2;
-		const limit = MOST_FORESHORTENING / reach;
-		spread = clamp(
+			squares - (offsets * offsets) / total + total * (RIDGE * reach) ** 2;
+		const limit = MAX_FORESHORTENING / reach;
+		gradient = clamp(
 			(products - (offsets * slopes) / total) / variance,
 			-limit,
 			limit,
 		);
-		base = (slopes - spread * offsets) / total;
+		base = (slopes - gradient * offsets) / total;
 	}
-	return { base, spread };
+	return { base, gradient };
 }
 
 /** Moves the origin to the middle of the text, and gives how far the text reaches from it. */
@@ -71,18 +81,18 @@ function centre(cells: Cell[]): { x: number; y: number } {
 
 function levelLines(cells: Cell[]): void {
 	const reach = centre(cells);
-	const rays = cells.map(({ left, right, middle, slope }) => ({
+	const samples = cells.map(({ left, right, middle, slope }) => ({
 		offset: middle - (slope * (left + right)) / 2,
 		slope,
 		weight: (right - left) ** 2,
 	}));
-	const { base, spread } = fitFan(rays, reach.x);
+	const { base, gradient } = fitSlopes(samples, reach.x);
 	for (const cell of cells) {
 		const x = (cell.left + cell.right) / 2;
-		cell.middle = (cell.middle - base * x) / (1 + spread * x);
-		cell.height /= 1 + spread * x;
-		cell.left /= 1 + spread * cell.left;
-		cell.right /= 1 + spread * cell.right;
+		cell.middle = (cell.middle - base * x) / (1 + gradient * x);
+		cell.height /= 1 + gradient * x;
+		cell.left /= 1 + gradient * cell.left;
+		cell.right /= 1 + gradient * cell.right;
 	}
 }
 
@@ -91,7 +101,9 @@ function findMargins(cells: Cell[]): Cell[][] {
 	const margins: Cell[][] = [];
 	let open: Cell[][] = [];
 	const long = cells
-		.filter(({ left, right, height }) => right - left > 5 * height)
+		.filter(
+			({ left, right, height }) => right - left > MIN_LINE_LENGTH * height,
+		)
 		.sort((a, b) => a.middle - b.middle);
 	for (const cell of long) {
 		const { left, middle, height } = cell;
@@ -102,8 +114,8 @@ function findMargins(cells: Cell[]): Cell[][] {
 				(last.left - run[0].left) / (last.middle - run[0].middle + height);
 			return (
 				drop > height / 2 &&
-				drop < 5 * height &&
-				Math.abs(left - last.left - lean * drop) < 0.6 * height
+				drop < MAX_MARGIN_GAP * height &&
+				Math.abs(left - last.left - lean * drop) < MARGIN_TOLERANCE * height
 			);
 		});
 		if (margin) {
@@ -111,15 +123,17 @@ function findMargins(cells: Cell[]): Cell[][] {
 			continue;
 		}
 		open = open
-			.filter((run) => middle - run[run.length - 1].middle < 5 * height)
-			.slice(-30);
+			.filter(
+				(run) => middle - run[run.length - 1].middle < MAX_MARGIN_GAP * height,
+			)
+			.slice(-MAX_OPEN_MARGINS);
 		open.push([cell]);
 		margins.push(open[open.length - 1]);
 	}
-	return margins.filter(({ length }) => length >= SHORTEST_MARGIN);
+	return margins.filter(({ length }) => length >= MIN_MARGIN_LINES);
 }
 
-function rayAlong(margin: Cell[]): Ray {
+function marginSample(margin: Cell[]): SlopeSample {
 	const half = Math.floor(margin.length / 2);
 	const slope = median(
 		margin
@@ -135,11 +149,14 @@ function rayAlong(margin: Cell[]): Ray {
 	return { offset, slope, weight: margin.length ** 2 };
 }
 
-function plumbMargins(cells: Cell[]): void {
+function straightenMargins(cells: Cell[]): void {
 	const reach = centre(cells);
-	const { base, spread } = fitFan(findMargins(cells).map(rayAlong), reach.y);
+	const { base, gradient } = fitSlopes(
+		findMargins(cells).map(marginSample),
+		reach.y,
+	);
 	for (const cell of cells) {
-		const scale = 1 + spread * cell.middle;
+		const scale = 1 + gradient * cell.middle;
 		cell.left = (cell.left - base * cell.middle) / scale;
 		cell.right = (cell.right - base * cell.middle) / scale;
 		cell.height /= scale * scale;
@@ -147,8 +164,8 @@ function plumbMargins(cells: Cell[]): void {
 	}
 }
 
-/** Moves the cells to where they would be in a flat scan: lines level, margins plumb. */
+/** Moves the cells to where they would be in a flat scan: lines level, margins vertical. */
 export function undoPerspective(cells: Cell[]): void {
 	levelLines(cells);
-	plumbMargins(cells);
+	straightenMargins(cells);
 }

@@ -1,10 +1,10 @@
 import { median } from "../statistics";
 import type { Cell } from "./cells";
-import { crosses, findSpreads, type Spread } from "./gutters";
+import { type ColumnSet, crosses, findColumnSets } from "./gutters";
 import { cellsOf, groupRows, type Row } from "./rows";
 
 /** Each column from left to right, then whatever is set into the gutters between them. */
-function cutColumns({ gutters, from, to }: Spread, rows: Row[]): Cell[][] {
+function cutColumns({ gutters, from, to }: ColumnSet, rows: Row[]): Cell[][] {
 	const columns: Cell[][] = [[], ...gutters.map(() => [])];
 	const insets: Cell[] = [];
 	for (const { cells } of rows.slice(from, to)) {
@@ -26,19 +26,26 @@ function cutColumns({ gutters, from, to }: Spread, rows: Row[]): Cell[][] {
 	return [...columns, insets];
 }
 
-/** Cuts the rows into regions in reading order. A region is read row by row, straight across. */
+/**
+ * Recursive XY-cut: cuts across above and below each column set, then down its gutters, and repeats
+ * in each part. Unlike the classic algorithm it cuts only where the text on both sides reads
+ * downwards, so a table stays whole. Each region that results is read row by row.
+ */
 export function splitRegions(rows: Row[]): Row[][] {
 	if (rows.length === 0) return [];
 	const cells = cellsOf(rows);
-	const spreads = findSpreads(rows, median(cells.map(({ height }) => height)));
+	const columnSets = findColumnSets(
+		rows,
+		median(cells.map(({ height }) => height)),
+	);
 	const parts: Row[][] = [];
 	let next = 0;
-	for (const spread of spreads) {
+	for (const columnSet of columnSets) {
 		parts.push(
-			rows.slice(next, spread.from),
-			...cutColumns(spread, rows).map(groupRows),
+			rows.slice(next, columnSet.from),
+			...cutColumns(columnSet, rows).map(groupRows),
 		);
-		next = spread.to;
+		next = columnSet.to;
 	}
 	parts.push(rows.slice(next));
 	const filled = parts.filter(({ length }) => length > 0);

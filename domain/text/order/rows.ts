@@ -6,11 +6,19 @@ export type Row = { cells: Cell[]; top: number; bottom: number };
 
 /** On a bent page a cell may belong to a row that began before the latest one. */
 const OPEN_ROWS = 3;
+/** In line heights. Cells that are offset and overlap by more than these are stacked, not side by side. */
+const MAX_LEVEL_OFFSET = 0.3;
+const MAX_OVERLAP = 1.2;
+/** Skew is measured on rows at least this many line heights long. */
+const MIN_SKEW_RUN = 4;
+const MIN_SKEW_ROWS = 3;
+/** A smaller slope is noise. */
+const MIN_SKEW = 0.004;
 /** How far one end of a row may lie below the other. All three limits apply. */
 const MAX_DRIFT = { pitches: 0.6, lineHeights: 1, slope: 0.08 };
 
 /** Where a cell centred on x would go among the row's cells. */
-export function placeInRow({ cells }: Row, x: number): number {
+export function insertionIndex({ cells }: Row, x: number): number {
 	let low = 0;
 	let high = cells.length;
 	while (low < high) {
@@ -22,13 +30,13 @@ export function placeInRow({ cells }: Row, x: number): number {
 }
 
 /** 0 for cells on one centre line, and 1 or more for cells that can't share a row. */
-function misfit(a: Cell, b: Cell): number {
+function misalignment(a: Cell, b: Cell): number {
 	const offset = Math.abs(a.middle - b.middle);
 	const small = Math.min(a.height, b.height);
-	if (offset > 0.3 * small) {
+	if (offset > MAX_LEVEL_OFFSET * small) {
 		const overlap = Math.min(a.right, b.right) - Math.max(a.left, b.left);
 		const narrow = Math.min(a.right - a.left, b.right - b.left);
-		if (overlap > Math.min(narrow / 2, 1.2 * small)) return Infinity;
+		if (overlap > Math.min(narrow / 2, MAX_OVERLAP * small)) return Infinity;
 	}
 	return (2 * offset) / (a.height + b.height - small);
 }
@@ -42,7 +50,7 @@ export function groupRows(cells: Cell[]): Row[] {
 	for (const cell of ordered) {
 		const top = cell.middle - cell.height / 2;
 		const bottom = top + cell.height;
-		let home: Row | undefined;
+		let bestRow: Row | undefined;
 		let place = 0;
 		let least = 1;
 		for (
@@ -52,18 +60,19 @@ export function groupRows(cells: Cell[]): Row[] {
 		) {
 			const row = rows[index];
 			if (row.bottom <= top) continue;
-			const at = placeInRow(row, (cell.left + cell.right) / 2);
-			const before = at > 0 ? misfit(cell, row.cells[at - 1]) : 0;
-			const after = at < row.cells.length ? misfit(cell, row.cells[at]) : 0;
+			const at = insertionIndex(row, (cell.left + cell.right) / 2);
+			const before = at > 0 ? misalignment(cell, row.cells[at - 1]) : 0;
+			const after =
+				at < row.cells.length ? misalignment(cell, row.cells[at]) : 0;
 			const worst = Math.max(before, after);
 			if (worst >= least) continue;
-			home = row;
+			bestRow = row;
 			place = at;
 			least = worst;
 		}
-		if (home) {
-			home.cells.splice(place, 0, cell);
-			if (bottom > home.bottom) home.bottom = bottom;
+		if (bestRow) {
+			bestRow.cells.splice(place, 0, cell);
+			if (bottom > bestRow.bottom) bestRow.bottom = bottom;
 		} else rows.push({ cells: [cell], top, bottom });
 	}
 	return rows;
@@ -73,22 +82,22 @@ export function cellsOf(rows: Row[]): Cell[] {
 	return rows.flatMap(({ cells }) => cells);
 }
 
-/** Short boxes hide a slight tilt, which shows in how the cells of each row step up or down. */
-export function regroupTilted(rows: Row[]): Row[] {
+/** Short boxes hide a slight skew, which shows in how the cells of each row step up or down. */
+export function deskewRows(rows: Row[]): Row[] {
 	const steps: Weighted[] = [];
 	for (const { cells } of rows) {
 		const first = cells[0];
 		const last = cells[cells.length - 1];
 		const run = (last.left + last.right - first.left - first.right) / 2;
-		if (run > 4 * first.height)
+		if (run > MIN_SKEW_RUN * first.height)
 			steps.push({ value: (last.middle - first.middle) / run, weight: run });
 	}
-	const tilt = weightedMedian(steps);
-	if (steps.length < 3 || Math.abs(tilt) < 0.004) return rows;
+	const skew = weightedMedian(steps);
+	if (steps.length < MIN_SKEW_ROWS || Math.abs(skew) < MIN_SKEW) return rows;
 	return groupRows(
 		cellsOf(rows).map((cell) => ({
 			...cell,
-			middle: cell.middle - (tilt * (cell.left + cell.right)) / 2,
+			middle: cell.middle - (skew * (cell.left + cell.right)) / 2,
 		})),
 	);
 }

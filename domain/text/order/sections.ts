@@ -1,27 +1,39 @@
 import { endsSentence, startsInLowerCase } from "../cues";
 import { count, median, most } from "../statistics";
 import { areColumns, startsWithAddress } from "./columns";
-import { areLevel, type Flanks, type Phrase, sideOf } from "./flanks";
+import { areLevel, type Phrase, type SplitRow, sideOf } from "./splitRows";
 
 /** Rows with no blank strip across the page between them. */
-type Band = Flanks[];
+type Band = SplitRow[];
 
-const LONGEST_RIVER = 5;
+/** A narrow channel down fewer rows than this is always a river. */
+const MIN_NARROW_GUTTER_ROWS = 5;
 /** A space between words is narrower than the larger of these. */
 const WORD_SPACE = { lineHeights: 0.8, letters: 1.4 };
 const EQUAL_WIDTH_RATIO = 0.9;
-const MARGINAL_ROWS = 2;
+const MAX_HEADER_ROWS = 2;
+const MAX_HEADER_BANDS = 2;
+const TABLE = { minRows: 3, rowShare: 0.7 };
+/** A space, or so many characters that an engine must have missed one. */
+const MORE_THAN_A_WORD = /\S{12}| /;
 
-function splitBands(flanks: Flanks[], lineHeight: number): Band[] {
+// In line heights.
+const MIN_BAND_GAP = 0.5;
+const MIN_HEADING_HEIGHT = 1.3;
+const MAX_CENTRING_ERROR = 3;
+
+function splitBands(splitRows: SplitRow[], lineHeight: number): Band[] {
 	const leading = median(
-		flanks.slice(1).map(({ row }, index) => row.top - flanks[index].row.bottom),
+		splitRows
+			.slice(1)
+			.map(({ row }, index) => row.top - splitRows[index].row.bottom),
 	);
 	const bands: Band[] = [];
-	flanks.forEach((each, index) => {
+	splitRows.forEach((each, index) => {
 		if (
 			index === 0 ||
-			each.row.top - flanks[index - 1].row.bottom >
-				Math.max(0, leading) + 0.5 * lineHeight
+			each.row.top - splitRows[index - 1].row.bottom >
+				Math.max(0, leading) + MIN_BAND_GAP * lineHeight
 		)
 			bands.push([]);
 		bands[bands.length - 1].push(each);
@@ -29,13 +41,17 @@ function splitBands(flanks: Flanks[], lineHeight: number): Band[] {
 	return bands;
 }
 
-function isProse({ text, wordy }: Phrase): boolean {
-	return startsInLowerCase(text) || (wordy && endsSentence(text));
+function isProse({ text, multiword }: Phrase): boolean {
+	return startsInLowerCase(text) || (multiword && endsSentence(text));
 }
 
 /** A running head or foot, as opposed to the columns' own headings or last lines. */
-function isMarginal(band: Band, body: Band, end: "head" | "foot"): boolean {
-	if (band.length > MARGINAL_ROWS) return false;
+function isHeaderOrFooter(
+	band: Band,
+	body: Band,
+	end: "head" | "foot",
+): boolean {
+	if (band.length > MAX_HEADER_ROWS) return false;
 	const lefts = sideOf(band, "left");
 	const rights = sideOf(band, "right");
 	if (lefts.some(isProse) || rights.some(isProse)) return false;
@@ -44,7 +60,10 @@ function isMarginal(band: Band, body: Band, end: "head" | "foot"): boolean {
 	const { left, right, height } = rights[0];
 	const indent = left - median(column.map((phrase) => phrase.left));
 	const shortfall = median(column.map((phrase) => phrase.right)) - right;
-	return Math.abs(indent) > height && Math.abs(indent - shortfall) > 3 * height;
+	return (
+		Math.abs(indent) > height &&
+		Math.abs(indent - shortfall) > MAX_CENTRING_ERROR * height
+	);
 }
 
 /** A table across the page, which happens to have a gap where the gutter runs. */
@@ -52,23 +71,31 @@ function isTable(band: Band): boolean {
 	const across = count(
 		band,
 		({ left, right }) =>
-			left && right && !left.wordy && !right.wordy && areLevel(left, right),
+			left &&
+			right &&
+			!left.multiword &&
+			!right.multiword &&
+			areLevel(left, right),
 	);
-	return across >= Math.max(3, 0.7 * band.length) && !areColumns(band);
+	return (
+		across >= Math.max(TABLE.minRows, TABLE.rowShare * band.length) &&
+		!areColumns(band)
+	);
 }
 
-/** A large heading with the page to itself starts a new set of columns, however short it is. */
+/** A large heading with nothing beside it starts a new set of columns, however short it is. */
 function opensSection(
 	[{ left, right }, next]: Band,
 	lineHeight: number,
 ): boolean {
-	if (!left || right || left.height < 1.3 * lineHeight) return false;
+	if (!left || right || left.height < MIN_HEADING_HEIGHT * lineHeight)
+		return false;
 	return !next || (next.left !== undefined && next.right !== undefined);
 }
 
 /** In a table of wrapped cells both sides start each band together, and one ends early. */
 function areTableRows(bands: Band[]): boolean {
-	if (bands.length < 3) return false;
+	if (bands.length < TABLE.minRows) return false;
 	const level = bands.every(
 		([{ left, right }]) =>
 			left && right && areLevel(left, right) && !startsInLowerCase(left.text),
@@ -95,13 +122,16 @@ function splitSections(bands: Band[], lineHeight: number): Band[][] {
 	return sections;
 }
 
-function withoutMargins(bands: Band[]): Flanks[] {
+function withoutHeaderAndFooter(bands: Band[]): SplitRow[] {
 	const body = bands.flat();
 	let from = 0;
 	let to = bands.length;
-	while (from < Math.min(2, to - 1) && isMarginal(bands[from], body, "head"))
+	while (
+		from < Math.min(MAX_HEADER_BANDS, to - 1) &&
+		isHeaderOrFooter(bands[from], body, "head")
+	)
 		from++;
-	if (to - from > 1 && isMarginal(bands[to - 1], body, "foot")) to--;
+	if (to - from > 1 && isHeaderOrFooter(bands[to - 1], body, "foot")) to--;
 	return bands.slice(from, to).flat();
 }
 
@@ -113,16 +143,16 @@ function haveEqualWidths(...sides: Phrase[][]): boolean {
 }
 
 /** A river is word spaces that line up by chance. Only justified columns have a gutter as narrow. */
-function isRiver(body: Flanks[], lineHeight: number): boolean {
-	const flanked = body.filter(({ left, right }) => left && right);
-	if (flanked.length === 0) return false;
+function isRiver(body: SplitRow[], lineHeight: number): boolean {
+	const twoSided = body.filter(({ left, right }) => left && right);
+	if (twoSided.length === 0) return false;
 	const gap = median(
-		flanked.map(
+		twoSided.map(
 			({ row: { cells }, place }) => cells[place].left - cells[place - 1].right,
 		),
 	);
-	const lefts = sideOf(flanked, "left");
-	const rights = sideOf(flanked, "right");
+	const lefts = sideOf(twoSided, "left");
+	const rights = sideOf(twoSided, "right");
 	const letterWidth = median(
 		rights.map(({ left, right, text }) => (right - left) / text.length),
 	);
@@ -134,29 +164,31 @@ function isRiver(body: Flanks[], lineHeight: number): boolean {
 		)
 	)
 		return false;
-	const isWordByWord = !most(flanked, ({ row, place }) =>
-		/\S{12}| /.test(row.cells[place].text),
+	const isWordByWord = !most(twoSided, ({ row, place }) =>
+		MORE_THAN_A_WORD.test(row.cells[place].text),
 	);
-	if (flanked.length < LONGEST_RIVER || isWordByWord) return true;
+	if (twoSided.length < MIN_NARROW_GUTTER_ROWS || isWordByWord) return true;
 	if (
-		!most(flanked, ({ left, right }) => left && right && areLevel(left, right))
+		!most(twoSided, ({ left, right }) => left && right && areLevel(left, right))
 	)
 		return false;
 	const continues = ({ text }: Phrase) => startsInLowerCase(text);
 	return (
 		(gap < letterWidth && !haveEqualWidths(lefts, rights)) ||
-		![lefts, rights].every((side) => most(side, ({ wordy }) => wordy)) ||
+		![lefts, rights].every((side) =>
+			most(side, ({ multiword }) => multiword),
+		) ||
 		(most(rights, continues) && !most(lefts, continues))
 	);
 }
 
 /** The stretches of a channel along which its two sides are separate columns. */
 export function columnSections(
-	flanks: Flanks[],
+	splitRows: SplitRow[],
 	lineHeight: number,
-): Flanks[][] {
-	if (isRiver(flanks, lineHeight)) return [];
-	return splitSections(splitBands(flanks, lineHeight), lineHeight)
-		.map(withoutMargins)
+): SplitRow[][] {
+	if (isRiver(splitRows, lineHeight)) return [];
+	return splitSections(splitBands(splitRows, lineHeight), lineHeight)
+		.map(withoutHeaderAndFooter)
 		.filter(areColumns);
 }
