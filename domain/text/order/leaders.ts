@@ -11,6 +11,7 @@ const LEADER = / ?[.·…](?: ?[.·…](?!\d)|[.·…]){4,} ?| ?…{2,} ?/;
 const PAGE_NUMBER = /([ .·…]+)(\d{1,4}|[ivxl]{1,6})$/i;
 /** Dots that touch neither side, which can be no full stop or decimal point. */
 const LOOSE_DOTS = /^ .+ $/;
+const DETACHED_DOT = /(?:^|[ .])\.|[·…]/;
 const DECIMAL_POINT = /(?:^|\.\.) \.$/;
 /** One dot straight after the title is its own, as in "etc.", unless other rows show leaders. */
 const FULL_STOP = ". ";
@@ -81,6 +82,12 @@ function isPlaceholder({ text }: Cell): boolean {
 
 /** Takes the dot leaders out of a region's rows. */
 export function removeLeaders(region: Row[]): Row[] {
+	if (
+		!region.some(({ cells }) =>
+			cells.some(({ text }) => DETACHED_DOT.test(text)),
+		)
+	)
+		return region;
 	const entries = region.flatMap(contentsEntry);
 	const isContents =
 		entries.length >= MIN_ENTRIES &&
