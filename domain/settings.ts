@@ -7,6 +7,8 @@ export const settingsSchema = z
 	.object({
 		keepImage: z.boolean().catch(DEFAULTS.keepImage),
 		shareIncludesImage: z.boolean().catch(DEFAULTS.shareIncludesImage),
+		/** When every scan was last exported. */
+		lastExportAt: z.iso.datetime().optional().catch(undefined),
 	})
 	.catch(DEFAULTS);
 

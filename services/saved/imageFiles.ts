@@ -13,6 +13,11 @@ export const imageFiles: ImageFiles = {
 		const file = fileNamed(name);
 		return file.exists ? file.uri : null;
 	},
+	has: async (name) => fileNamed(name).exists,
+	async read(name) {
+		const file = fileNamed(name);
+		return file.exists ? file.bytes() : null;
+	},
 	async remove(names) {
 		for (const file of names.map(fileNamed)) if (file.exists) file.delete();
 	},

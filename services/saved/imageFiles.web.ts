@@ -1,4 +1,12 @@
-import { clear, createStore, delMany, get, keys, set } from "idb-keyval";
+import {
+	clear,
+	createStore,
+	delMany,
+	get,
+	keys,
+	promisifyRequest,
+	set,
+} from "idb-keyval";
 import { addressOf, blobAt } from "../images/temporaryImages.web";
 import type { ImageFiles } from "./types";
 
@@ -20,6 +28,15 @@ export const imageFiles: ImageFiles = {
 		return image
 			? addressOf(new Blob([image.bytes], { type: "image/jpeg" }))
 			: null;
+	},
+	has: (name) =>
+		store(
+			"readonly",
+			async (images) => (await promisifyRequest(images.count(name))) > 0,
+		),
+	async read(name) {
+		const image = await get<StoredImage>(name, store);
+		return image ? new Uint8Array(image.bytes) : null;
 	},
 	remove: (names) => delMany(names, store),
 	names: () => keys<string>(store),

@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
-import type { Picture } from "@/domain/images";
 import type { Scan } from "@/domain/scan";
+import { sweepDownloads } from "../archive/downloads";
 import { bestEffort } from "../bestEffort";
 import { temporaryImages } from "../images/temporaryImages";
 import { announceChange } from "./changes";
@@ -8,14 +8,19 @@ import { crossTab } from "./crossTab";
 import { imageFiles } from "./imageFiles";
 import { forgetParkedEdit, parkedIds } from "./parkedEdits";
 import { recordStore } from "./recordStore";
-import { removeImages, writeImage } from "./scanImages";
+import {
+	drawThumbnail,
+	type NewImage,
+	removeImages,
+	writeImage,
+} from "./scanImages";
 import { RECORD, readScan, SEARCH, SUMMARY, writeIndex } from "./scanIndex";
 
-/** Image first, then the record: until the record is written, the old state is whole. */
-async function commit(scan: Scan, newImageUri: string | null): Promise<Scan> {
-	const image: Picture | null = newImageUri
-		? { uri: newImageUri, width: scan.imageWidth, height: scan.imageHeight }
-		: null;
+/** Image first, then the record: until the record is written, the old state is whole. The caller holds the lock. */
+export async function writeScan(
+	scan: Scan,
+	image: NewImage | null,
+): Promise<Scan> {
 	let stored = scan;
 	try {
 		const next = image
@@ -32,6 +37,13 @@ async function commit(scan: Scan, newImageUri: string | null): Promise<Scan> {
 	await writeIndex(stored);
 	announceChange(stored.id);
 	return stored;
+}
+
+async function commit(scan: Scan, uri: string | null): Promise<Scan> {
+	if (!uri) return writeScan(scan, null);
+	const size = { width: scan.imageWidth, height: scan.imageHeight };
+	const thumbnailUri = await drawThumbnail({ uri, ...size });
+	return writeScan(scan, { uri, thumbnailUri });
 }
 
 export function saveDraft(draft: Scan, imageUri: string | null): Promise<Scan> {
@@ -80,7 +92,7 @@ export function saveEdit(
 
 export async function loadScan(id: string): ReturnType<typeof readScan> {
 	const scan = await crossTab.withLock(() => readScan(id));
-	if (scan === "damaged") {
+	if (scan === "damaged" || scan === "newer") {
 		// Without its summary, Saved List reads the record itself and reports it.
 		await bestEffort(() => recordStore.write([[SUMMARY + id, null]]));
 		announceChange(id);
@@ -100,8 +112,13 @@ export function deleteScan(id: string): Promise<void> {
 	});
 }
 
+/** Those of damaged and newer records too. */
+export function scanIds(): Promise<string[]> {
+	return recordStore.ids(RECORD);
+}
+
 export async function countScans(): Promise<number> {
-	return (await recordStore.ids(RECORD)).length;
+	return (await scanIds()).length;
 }
 
 export function clearScans(): Promise<void> {
@@ -111,5 +128,6 @@ export function clearScans(): Promise<void> {
 		await Promise.all(parkedIds().map(forgetParkedEdit));
 		await imageFiles.clear();
 		temporaryImages.sweep(Infinity);
+		await bestEffort(sweepDownloads);
 	});
 }

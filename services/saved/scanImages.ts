@@ -5,7 +5,7 @@ import { temporaryImages } from "../images/temporaryImages";
 import { imageFiles } from "./imageFiles";
 
 /** A scan has two names, so that a turned image is whole before the record lets go of the old one. */
-function imageNames(id: string): [string, string] {
+export function imageNames(id: string): [string, string] {
 	return [`${id}.jpg`, `${id}.b.jpg`];
 }
 
@@ -22,23 +22,29 @@ export function turnedOwners(fileNames: string[]): Set<string> {
 	return new Set(fileNames.filter((name) => name.includes(".b.")).map(ownerOf));
 }
 
-/** Writes the image and its thumbnail under whichever name is not in use, and returns that name. */
+export type NewImage = { uri: string; thumbnailUri: string };
+
+export async function drawThumbnail(image: Picture): Promise<string> {
+	const { uri } = await pixels.redraw(image.uri, {
+		crop: thumbnailCrop(image),
+		longSide: THUMBNAIL_SIDE,
+	});
+	return uri;
+}
+
+/** Writes the image and its thumbnail under whichever name is not in use, and returns that name. Releases the thumbnail. */
 export async function writeImage(
 	id: string,
-	image: Picture,
+	{ uri, thumbnailUri }: NewImage,
 	inUse: string | null,
 ): Promise<string> {
 	const [first, second] = imageNames(id);
 	const name = inUse === first ? second : first;
-	const thumbnail = await pixels.redraw(image.uri, {
-		crop: thumbnailCrop(image),
-		longSide: THUMBNAIL_SIDE,
-	});
 	try {
-		await imageFiles.put(name, image.uri);
-		await imageFiles.put(thumbnailName(name), thumbnail.uri);
+		await imageFiles.put(name, uri);
+		await imageFiles.put(thumbnailName(name), thumbnailUri);
 	} finally {
-		temporaryImages.release(thumbnail.uri);
+		temporaryImages.release(thumbnailUri);
 	}
 	return name;
 }

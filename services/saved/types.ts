@@ -17,6 +17,9 @@ export type ImageFiles = {
 	put(name: string, sourceUri: string): Promise<void>;
 	/** An address to show the image from, to be released after use. Null if the file is missing. */
 	open(name: string): Promise<string | null>;
+	has(name: string): Promise<boolean>;
+	/** Null if the file is missing. */
+	read(name: string): Promise<Uint8Array | null>;
 	/** Missing files are passed over. */
 	remove(names: string[]): Promise<void>;
 	names(): Promise<string[]>;

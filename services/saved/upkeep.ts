@@ -1,3 +1,5 @@
+import { sweepDownloads } from "../archive/downloads";
+import { bestEffort } from "../bestEffort";
 import { temporaryImages } from "../images/temporaryImages";
 import { preferences } from "../preferences";
 import { crossTab } from "./crossTab";
@@ -26,6 +28,7 @@ export async function saveParkedEdits(): Promise<void> {
 export async function sweepFiles(now = Date.now()): Promise<void> {
 	await recordStore.get(RECORD);
 	temporaryImages.sweep(now - DAY_MS);
+	await bestEffort(sweepDownloads);
 	// Listing thousands of images stalls a phone, and a file takes a day to qualify anyway.
 	if (Math.abs(now - (preferences().getNumber(SWEPT_AT) ?? 0)) < DAY_MS) return;
 	await crossTab.withLock(async () => {

@@ -11,5 +11,7 @@ export const system: SystemIntegration = {
 	catchBack: () => () => {},
 	warnBeforeClosing: () => () => {},
 	keepOffline: async () => {},
+	onReadyOffline: () => {},
+	nextTask: () => new Promise((resolve) => setTimeout(resolve)),
 	keepStoredData: async () => {},
 };

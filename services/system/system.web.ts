@@ -1,3 +1,4 @@
+import { bestEffort } from "../bestEffort";
 import type { SystemIntegration } from "./types";
 
 // Screens have no addresses, so one spare history entry takes the browser's Back.
@@ -40,5 +41,15 @@ export const system: SystemIntegration = {
 		return () => removeEventListener("beforeunload", warn);
 	},
 	keepOffline: () => navigator.serviceWorker.register("sw.js"),
+	// The worker becomes active only after it has cached every file.
+	onReadyOffline: (listener) =>
+		void bestEffort(() => navigator.serviceWorker.ready.then(listener)),
+	// A timer would wait a second or more while the tab is in the background.
+	nextTask: () =>
+		new Promise((resolve) => {
+			const { port1, port2 } = new MessageChannel();
+			port1.onmessage = () => resolve(port1.close());
+			port2.postMessage(null);
+		}),
 	keepStoredData: () => navigator.storage.persist(),
 };

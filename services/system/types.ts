@@ -10,6 +10,10 @@ export type SystemIntegration = {
 	warnBeforeClosing(): () => void;
 	/** Makes the app start without a network from now on. */
 	keepOffline(): Promise<unknown>;
+	/** Calls back once all that the app needs offline has been kept. An installed app has nothing to wait for, and never does. */
+	onReadyOffline(listener: () => void): void;
+	/** Lets touches and drawing have their turn. */
+	nextTask(): Promise<unknown>;
 	/** Asks that stored scans are not evicted when space runs low. */
 	keepStoredData(): Promise<unknown>;
 };

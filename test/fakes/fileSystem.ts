@@ -42,6 +42,16 @@ function bytesOf(uri: string): Uint8Array {
 	return ArrayBuffer.isView(content) ? content : new Uint8Array();
 }
 
+const PHOTO_MARK = "made-up photo ";
+
+/** Read whole, a made-up photo gives marked JSON, so that it can travel through an archive. */
+function photoIn(content: unknown) {
+	const text = ArrayBuffer.isView(content) ? String(Buffer.from(content)) : "";
+	return text.startsWith(PHOTO_MARK)
+		? JSON.parse(text.slice(PHOTO_MARK.length))
+		: undefined;
+}
+
 class FileHandle {
 	offset = 0;
 	uri: string;
@@ -108,7 +118,9 @@ export class File extends Entry {
 	}
 
 	async bytes() {
-		return bytesOf(this.uri);
+		const content = contentOf(this.uri);
+		if (!content.colour) return bytesOf(this.uri);
+		return new Uint8Array(Buffer.from(PHOTO_MARK + JSON.stringify(content)));
 	}
 
 	create({ overwrite = false } = {}) {
@@ -122,7 +134,7 @@ export class File extends Entry {
 
 	write(content: unknown) {
 		step(`write ${this.uri}`);
-		putFile(this.uri, content);
+		putFile(this.uri, photoIn(content) ?? content);
 	}
 
 	async copy(target: File, { overwrite = false } = {}) {
