@@ -1,26 +1,61 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { KIND_VIEWS } from "@/components/scan/kindViews";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { ScannerTiles } from "@/components/saved/ScannerTiles";
 import { AppText } from "@/components/ui/AppText";
-import { Pill, RoundAction, Tappable } from "@/components/ui/buttons";
+import { Pill, RoundAction } from "@/components/ui/buttons";
 import { Frame } from "@/components/ui/Frame";
-import { Bookmark, Cog, Lightbulb } from "@/components/ui/icons";
+import {
+	Bookmark,
+	CircleCheck,
+	Cog,
+	Lightbulb,
+	type LucideIcon,
+} from "@/components/ui/icons";
 import { layout } from "@/components/ui/layout";
 import { t } from "@/config/i18n";
-import { accents, palette, space } from "@/constants/theme";
-import { SCAN_KINDS } from "@/domain/scan";
+import { palette, space, typeScale } from "@/constants/theme";
 import { useSideways } from "@/hooks/useSideways";
+import { system } from "@/services/system/system";
 import { closeDraft } from "@/stores/draft";
 import type { RouteProps } from "./routes";
+
+function Footnote({ icon: Icon, text }: { icon: LucideIcon; text: string }) {
+	return (
+		<View style={[layout.row, layout.centre, styles.footnote]}>
+			<Icon size={14} color={palette.muted} style={styles.icon} />
+			<AppText size="small" tone="muted">
+				{text}
+			</AppText>
+		</View>
+	);
+}
+
+function OfflineStatus() {
+	const [ready, setReady] = useState(false);
+	useEffect(() => system.onReadyOffline(() => setReady(true)), []);
+	return (
+		<View aria-live="polite" style={styles.status}>
+			{ready && <Footnote icon={CircleCheck} text={t("home.offline")} />}
+		</View>
+	);
+}
 
 export function Home({ navigation }: RouteProps<"Home">) {
 	const focused = useIsFocused();
 	const sideways = useSideways();
-	const tileHeight = Math.min(200, useWindowDimensions().height * 0.24);
 	useEffect(() => {
 		if (focused) closeDraft();
 	}, [focused]);
+	const saved = (
+		<Pill
+			fill="dark"
+			icon={Bookmark}
+			label={t("action.saved")}
+			style={styles.saved}
+			onPress={() => navigation.navigate("SavedList")}
+		/>
+	);
 	return (
 		<Frame>
 			<View style={[layout.row, styles.header]}>
@@ -28,65 +63,37 @@ export function Home({ navigation }: RouteProps<"Home">) {
 					<AppText role="heading" size="title">
 						{t("home.title")}
 					</AppText>
-					<AppText tone="muted">{t("home.subtitle")}</AppText>
+					<AppText size="small" tone="muted">
+						{t("home.subtitle")}
+					</AppText>
 				</View>
+				{sideways && saved}
 				<RoundAction
 					icon={Cog}
 					label={t("action.settings")}
-					style={{ backgroundColor: palette.surface }}
+					style={styles.settings}
 					onPress={() => navigation.navigate("Settings")}
 				/>
 			</View>
-			<View style={styles.tiles}>
-				{SCAN_KINDS.map((kind) => {
-					const Icon = KIND_VIEWS[kind].icon;
-					return (
-						<Tappable
-							key={kind}
-							label={t(`kind.${kind}`)}
-							style={[
-								layout.card,
-								styles.tile,
-								{ minHeight: tileHeight, flexBasis: sideways ? "20%" : "40%" },
-							]}
-							onPress={() => navigation.navigate("SourcePicker", { kind })}
-						>
-							<Icon size={36} strokeWidth={1.75} color={accents[kind]} />
-							<View>
-								<AppText size="strong">{t(`kind.${kind}`)}</AppText>
-								{!sideways && (
-									<AppText size="small" tone="muted">
-										{t(`purpose.${kind}`)}
-									</AppText>
-								)}
-							</View>
-						</Tappable>
-					);
-				})}
-			</View>
-			<View style={[layout.row, layout.centre]}>
-				<Lightbulb size={18} color={palette.muted} />
-				<AppText size="small" tone="muted">
-					{t("home.tip")}
-				</AppText>
-			</View>
-			<Pill
-				icon={Bookmark}
-				label={t("action.saved")}
-				onPress={() => navigation.navigate("SavedList")}
+			<ScannerTiles
+				onChoose={(kind) => navigation.navigate("SourcePicker", { kind })}
 			/>
+			{!sideways && saved}
+			<View style={styles.footnotes}>
+				<Footnote icon={Lightbulb} text={t("home.tip")} />
+				<OfflineStatus />
+			</View>
 		</Frame>
 	);
 }
 
 const styles = StyleSheet.create({
-	header: { paddingTop: space.m },
-	tiles: {
-		flexGrow: 1,
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignContent: "center",
-		gap: space.m,
-	},
-	tile: { flexGrow: 1, justifyContent: "space-between" },
+	header: { paddingTop: space.s },
+	settings: { backgroundColor: palette.surface },
+	saved: { borderWidth: 1, borderColor: palette.surface },
+	footnotes: { gap: 4, marginBottom: -space.m },
+	footnote: { gap: 4 },
+	icon: { flexShrink: 0 },
+	// Its line is kept free, so that nothing moves under a finger when it appears.
+	status: { minHeight: typeScale.small.lineHeight },
 });

@@ -1,23 +1,31 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { About } from "@/components/about/About";
+import {
+	SettingsAction,
+	SettingsSection,
+} from "@/components/saved/SettingsSection";
+import { TransferDialog } from "@/components/saved/TransferDialog";
 import { AppText } from "@/components/ui/AppText";
-import { Chip, Pill } from "@/components/ui/buttons";
+import { Chip } from "@/components/ui/buttons";
 import { Frame } from "@/components/ui/Frame";
-import { Trash } from "@/components/ui/icons";
+import { Download, Trash, Upload } from "@/components/ui/icons";
 import { layout } from "@/components/ui/layout";
 import { Toggle } from "@/components/ui/Toggle";
 import { t } from "@/config/i18n";
-import { space } from "@/constants/theme";
 import { useOnce } from "@/hooks/useOnce";
-import { storageCause } from "@/i18n/messages";
+import { dateAndTime, storageCause } from "@/i18n/messages";
+import { logError } from "@/services/logger";
 import { clearScans, countScans } from "@/services/saved/repository";
 import { ask, notify } from "@/stores/feedback";
 import { changeSettings, useSettings } from "@/stores/settings";
+import { exportAndTell, importAndTell } from "@/stores/transfer";
 
 function change(...[settings]: Parameters<typeof changeSettings>): void {
 	try {
 		changeSettings(settings);
 	} catch (error) {
+		logError("A setting was not stored", error);
 		notify(t("result.notSaved", { cause: storageCause(error) }));
 	}
 }
@@ -35,17 +43,16 @@ async function clearAll(): Promise<void> {
 		await clearScans();
 		notify(t(count > 0 ? "settings.cleared" : "list.empty"));
 	} catch (error) {
+		logError("Clear all did not finish", error);
 		notify(t("settings.notCleared", { cause: storageCause(error) }));
 	}
 }
 
-export function Settings() {
+function SavingAndSharing() {
 	const { keepImage, shareIncludesImage } = useSettings();
-	const clear = useOnce(clearAll);
-	const section = [layout.stack, layout.hairline, { paddingBottom: space.m }];
 	return (
-		<Frame title={t("action.settings")}>
-			<View style={section}>
+		<SettingsSection title={t("settings.savingAndSharing")}>
+			<View>
 				<Toggle
 					label={t("settings.keepImage")}
 					value={keepImage}
@@ -58,7 +65,7 @@ export function Settings() {
 			<View
 				role="group"
 				aria-label={t("settings.shareContent")}
-				style={section}
+				style={layout.stack}
 			>
 				<AppText>{t("settings.shareContent")}</AppText>
 				<View style={layout.wrap}>
@@ -74,13 +81,56 @@ export function Settings() {
 					/>
 				</View>
 			</View>
-			<Pill
-				fill="destructive"
+		</SettingsSection>
+	);
+}
+
+function YourScans() {
+	const { lastExportAt } = useSettings();
+	// A phone copies the picked file before it answers, which takes a while for a large one.
+	const [importing, setImporting] = useState(false);
+	const startImport = useOnce(async () => {
+		setImporting(true);
+		await importAndTell();
+		setImporting(false);
+	});
+	const clear = useOnce(clearAll);
+	return (
+		<SettingsSection title={t("settings.yourScans")}>
+			<SettingsAction
+				icon={Upload}
+				label={t("transfer.export")}
+				help={
+					lastExportAt
+						? t("settings.lastExport", { date: dateAndTime(lastExportAt) })
+						: t("settings.neverExported")
+				}
+				onPress={() => exportAndTell()}
+			/>
+			<SettingsAction
+				icon={Download}
+				label={t("transfer.import")}
+				help={t("settings.importHelp")}
+				busy={importing}
+				onPress={startImport}
+			/>
+			<SettingsAction
 				icon={Trash}
+				tone="error"
 				label={t("settings.clear")}
 				onPress={clear}
 			/>
+		</SettingsSection>
+	);
+}
+
+export function Settings() {
+	return (
+		<Frame title={t("action.settings")}>
+			<SavingAndSharing />
+			<YourScans />
 			<About />
+			<TransferDialog />
 		</Frame>
 	);
 }

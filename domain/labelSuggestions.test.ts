@@ -1,4 +1,9 @@
-import { rankNames, splitAtLastComma, suggestNames } from "./labelSuggestions";
+import {
+	rankOwnFirst,
+	splitAtLastComma,
+	suggestNames,
+} from "./labelSuggestions";
+import { rankNames } from "./labelsInUse";
 
 const ranked = rankNames([
 	{ labels: ["Dog", "cafe", "Hot dog"] },
@@ -16,23 +21,34 @@ test("spellings of a name count together, under the commonest", () => {
 });
 
 test("typing narrows by the name after the last comma, ignoring case and accents", () => {
-	expect(suggestNames(ranked, new Set(), "Café, DÖ")).toEqual([
-		"Dog",
-		"Hot dog",
-	]);
-	expect(suggestNames(ranked, new Set(), ".*")).toEqual([]);
+	expect(suggestNames(ranked, [], "Café, DÖ")).toEqual(["Dog", "Hot dog"]);
+	expect(suggestNames(ranked, [], ".*")).toEqual([]);
 });
 
 test("names that the scan has are not suggested", () => {
-	expect(suggestNames(ranked, new Set(["cafe"]), "")).toEqual([
+	expect(suggestNames(ranked, ["cafe"], "")).toEqual(["Dog", "Hot dog"]);
+});
+
+test("names that are already typed are not suggested", () => {
+	expect(suggestNames(ranked, [], " CAFE , ")).toEqual(["Dog", "Hot dog"]);
+	expect(suggestNames(ranked, [], "dog")).toEqual(["Hot dog"]);
+});
+
+test("the person's own labels come before commoner recognized ones", () => {
+	const scans = [
+		{ labels: ["Dog", "Rex"], ownLabels: ["Rex"] },
+		{ labels: ["Dog", "Ball"], ownLabels: [] },
+	];
+	expect(suggestNames(rankOwnFirst(scans), [], "")).toEqual([
+		"Rex",
 		"Dog",
-		"Hot dog",
+		"Ball",
 	]);
 });
 
 test("at most eight are suggested", () => {
 	expect(
-		suggestNames(rankNames([{ labels: [..."abcdefghij"] }]), new Set(), ""),
+		suggestNames(rankNames([{ labels: [..."abcdefghij"] }]), [], ""),
 	).toEqual([..."abcdefgh"]);
 });
 

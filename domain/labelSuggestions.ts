@@ -1,24 +1,20 @@
+import { rankNames, type UsedName } from "./labelsInUse";
 import { fold } from "./typedInput";
 
 const MOST_SUGGESTIONS = 8;
 
-export type UsedName = { name: string; folded: string; uses: number };
+export { rankNames };
 
-/** The distinct names on these scans, most used first, each in its commonest spelling. */
-export function rankNames(scans: { labels: string[] }[]): UsedName[] {
-	const spellings = new Map<string, number>();
-	for (const { labels } of scans) {
-		for (const name of labels)
-			spellings.set(name, (spellings.get(name) ?? 0) + 1);
-	}
-	const names = new Map<string, UsedName>();
-	for (const [name, uses] of [...spellings].sort((a, b) => b[1] - a[1])) {
-		const folded = fold(name);
-		const known = names.get(folded);
-		if (known) known.uses += uses;
-		else names.set(folded, { name, folded, uses });
-	}
-	return [...names.values()].sort((a, b) => b.uses - a.uses);
+/** The names that the person added or renamed come before those that were only recognized. */
+export function rankOwnFirst(
+	scans: { labels: string[]; ownLabels: string[] }[],
+): UsedName[] {
+	const own = rankNames([{ labels: scans.flatMap((scan) => scan.ownLabels) }]);
+	const owned = new Set(own.map(({ folded }) => folded));
+	return [
+		...own,
+		...rankNames(scans).filter(({ folded }) => !owned.has(folded)),
+	];
 }
 
 /** Parts the field at its last comma: the names that are finished, and the one being typed. */
@@ -29,12 +25,15 @@ export function splitAtLastComma(
 	return [typed.slice(0, cut), typed.slice(cut)];
 }
 
+/** Leaves out the names that are on the scan or already typed in full. */
 export function suggestNames(
 	ranked: UsedName[],
-	taken: Set<string>,
+	onScan: Iterable<string>,
 	typed: string,
 ): string[] {
-	const part = fold(splitAtLastComma(typed)[1]);
+	const [finished, current] = splitAtLastComma(typed);
+	const part = fold(current);
+	const taken = new Set([...onScan, ...finished.split(","), current].map(fold));
 	const names: string[] = [];
 	for (const { name, folded } of ranked) {
 		if (folded.includes(part) && !taken.has(folded)) names.push(name);

@@ -1,71 +1,82 @@
-import { KIND_RULES } from "./kinds";
 import { parseJson } from "./records";
-import { FORMAT_VERSION, SCAN_KINDS, type Scan, type ScanKind } from "./scan";
-import { fold } from "./typedInput";
+import { SCAN_KINDS, type Scan } from "./scan";
+import { tidySpaces } from "./typedInput";
+
+/** Raising it has every summary and search text rebuilt, in the background. */
+export const SUMMARY_VERSION = 2;
 
 /** What Saved List needs of a scan. It is derived, so it can be rebuilt from the record. */
 export type ScanSummary = Pick<
 	Scan,
-	"version" | "id" | "kind" | "title" | "createdAt" | "imagePath"
+	"id" | "kind" | "title" | "createdAt" | "imagePath"
 > & {
+	version: number;
+	/** The first line of the share text. */
 	preview: string;
+	/** The lines after it, run together. */
+	continuation: string;
 	labels: string[];
+	/** Those of the labels that the person added or renamed. */
+	ownLabels: string[];
 };
 
 const PREVIEW_LENGTH = 120;
+const ISO_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
-export function summaryOf<Kind extends ScanKind>(
-	scan: Scan<Kind>,
-): ScanSummary {
-	const { version, id, kind, title, createdAt, imagePath } = scan;
-	const [preview] = scan.shareText
-		.trimStart()
-		.slice(0, PREVIEW_LENGTH)
-		// The cut may fall inside an emoji.
-		.replace(/[\ud800-\udbff]$/, "")
-		.split("\n");
-	const labels = KIND_RULES[kind].labelNames?.(scan.result) ?? [];
-	return { version, id, kind, title, createdAt, imagePath, preview, labels };
+/** As much of a text as a row could show. */
+export function clipped(text: string): string {
+	// The cut may fall inside an emoji.
+	return text.slice(0, PREVIEW_LENGTH).replace(/[\ud800-\udbff]$/, "");
 }
+
+export function summaryOf(scan: Scan): ScanSummary {
+	const { id, kind, title, createdAt, imagePath } = scan;
+	const opening = scan.shareText.trimStart().slice(0, 4 * PREVIEW_LENGTH);
+	const [firstLine, ...nextLines] = opening.split("\n");
+	const labels = scan.kind === "label" ? scan.result.labels : [];
+	return {
+		version: SUMMARY_VERSION,
+		id,
+		kind,
+		title,
+		createdAt,
+		imagePath,
+		preview: clipped(tidySpaces(firstLine)),
+		continuation: clipped(tidySpaces(nextLines.join(" "))),
+		labels: labels.map(({ name }) => name),
+		ownLabels: labels
+			.filter(({ confidence, edited }) => confidence === null || edited)
+			.map(({ name }) => name),
+	};
+}
+
+const isString = (value: unknown) => typeof value === "string";
+const areStrings = (value: unknown) =>
+	Array.isArray(value) && value.every(isString);
 
 /** Checked by hand: a schema would take longer than all else in opening a long list. */
 export function readSummary(stored: string): ScanSummary | undefined {
 	const summary = parseJson(stored) as ScanSummary | undefined;
+	if (summary?.version === 1) {
+		// Enough to show the row until it is rebuilt.
+		summary.continuation = "";
+		summary.ownLabels = [];
+	} else if (summary?.version !== SUMMARY_VERSION) return undefined;
 	const whole =
-		summary?.version === FORMAT_VERSION &&
 		SCAN_KINDS.includes(summary.kind) &&
-		typeof summary.id === "string" &&
-		typeof summary.title === "string" &&
-		typeof summary.preview === "string" &&
-		typeof summary.createdAt === "string" &&
-		Array.isArray(summary.labels);
+		isString(summary.id) &&
+		isString(summary.title) &&
+		isString(summary.preview) &&
+		isString(summary.continuation) &&
+		(summary.imagePath === null || isString(summary.imagePath)) &&
+		ISO_TIME.test(summary.createdAt) &&
+		!Number.isNaN(Date.parse(summary.createdAt)) &&
+		areStrings(summary.labels) &&
+		areStrings(summary.ownLabels);
 	return whole ? summary : undefined;
-}
-
-export function searchTextOf<Kind extends ScanKind>({
-	title,
-	kind,
-	result,
-}: Scan<Kind>): string {
-	// A folded query has no line break, so it can't match across the title's end.
-	return `${fold(title)}\n${fold(KIND_RULES[kind].searchText(result))}`;
 }
 
 export function newestFirst(a: ScanSummary, b: ScanSummary): number {
 	if (a.createdAt === b.createdAt) return a.id < b.id ? -1 : 1;
 	return a.createdAt < b.createdAt ? 1 : -1;
-}
-
-export function findScans(
-	summaries: ScanSummary[],
-	searchTexts: ReadonlyMap<string, string>,
-	{ kind, query }: { kind: ScanKind | null; query: string },
-): ScanSummary[] {
-	const wanted = fold(query);
-	if (!kind && !wanted) return summaries;
-	return summaries.filter(
-		(scan) =>
-			(!kind || scan.kind === kind) &&
-			(!wanted || searchTexts.get(scan.id)?.includes(wanted)),
-	);
 }

@@ -1,5 +1,6 @@
 import { t } from "@/config/i18n";
 import { storageCause } from "@/i18n/messages";
+import { logError } from "@/services/logger";
 import { deleteScan } from "@/services/saved/repository";
 import { ask, notify } from "@/stores/feedback";
 
@@ -32,12 +33,13 @@ export function confirmDelete(scans: ScanToDelete[]): Promise<boolean> {
 	});
 }
 
-export async function deleteAndTell(id: string): Promise<boolean> {
+export async function deleteAndTell(...ids: string[]): Promise<boolean> {
 	try {
-		await deleteScan(id);
+		for (const id of ids) await deleteScan(id);
 		notify(t("list.deleted"));
 		return true;
 	} catch (error) {
+		logError("A scan was not deleted", error);
 		notify(t("list.notDeleted", { cause: storageCause(error) }));
 		return false;
 	}

@@ -1,12 +1,17 @@
 import { create } from "zustand";
-import { newestFirst, searchTextOf, summaryOf } from "@/domain/summaries";
+import { newestFirst, SUMMARY_VERSION } from "@/domain/summaries";
+import { logError } from "@/services/logger";
 import { onScanChange } from "@/services/saved/changes";
 import {
+	emptyListing,
+	INDEX_BATCH,
 	type Listing,
+	listFromRecords,
 	listScans,
-	readScan,
 	readSearchTexts,
+	rebuildIndex,
 } from "@/services/saved/scanIndex";
+import { system } from "@/services/system/system";
 
 type SavedListState = Listing & {
 	status: "loading" | "ready" | "failed";
@@ -14,19 +19,20 @@ type SavedListState = Listing & {
 };
 
 export const useSavedList = create<SavedListState>(() => ({
+	...emptyListing(),
 	status: "loading",
-	summaries: [],
-	problems: new Map(),
-	searchTexts: new Map(),
 	searchable: false,
 }));
 
 const changedIds = new Set<string>();
+/** The scans that an earlier release indexed, newest first. */
+let outdatedIds: string[] = [];
 let needsFullLoad = true;
 let watchers = 0;
 let queue = Promise.resolve();
 
 async function loadAll(): Promise<void> {
+	needsFullLoad = false;
 	changedIds.clear();
 	useSavedList.setState({ searchable: false });
 	const listing = await listScans((summaries) => {
@@ -38,37 +44,47 @@ async function loadAll(): Promise<void> {
 	const searchTexts = await readSearchTexts();
 	for (const [id, text] of listing.searchTexts) searchTexts.set(id, text);
 	useSavedList.setState({ searchTexts, searchable: true });
+	outdatedIds = listing.summaries
+		.filter(({ version }) => version < SUMMARY_VERSION)
+		.map(({ id }) => id);
 }
 
-async function loadOne(id: string): Promise<void> {
-	const scan = await readScan(id);
+async function replaceScans(
+	ids: string[],
+	list: (ids: string[]) => Promise<Listing>,
+): Promise<void> {
+	if (ids.length === 0) return;
+	const fresh = await list(ids);
 	const { summaries, problems, searchTexts } = useSavedList.getState();
-	const next = {
-		summaries: summaries.filter((summary) => summary.id !== id),
-		problems: new Map(problems),
-	};
-	next.problems.delete(id);
-	searchTexts.delete(id);
-	if (typeof scan === "object") {
-		next.summaries.push(summaryOf(scan));
-		searchTexts.set(id, searchTextOf(scan));
-	} else if (scan !== "missing") next.problems.set(id, scan);
-	next.summaries.sort(newestFirst);
-	useSavedList.setState(next);
+	const replaced = new Set(ids);
+	// Changed in place, as it is large. The new summaries tell the screens.
+	for (const id of ids) searchTexts.delete(id);
+	for (const [id, text] of fresh.searchTexts) searchTexts.set(id, text);
+	useSavedList.setState({
+		summaries: summaries
+			.filter(({ id }) => !replaced.has(id))
+			.concat(fresh.summaries)
+			.sort(newestFirst),
+		problems: new Map([
+			...[...problems].filter(([id]) => !replaced.has(id)),
+			...fresh.problems,
+		]),
+	});
 }
 
 export function refreshSavedList(): void {
 	queue = queue.then(async () => {
 		try {
-			if (needsFullLoad) {
-				needsFullLoad = false;
-				await loadAll();
-			}
-			for (const id of changedIds) {
-				changedIds.delete(id);
-				await loadOne(id);
-			}
-		} catch {
+			// After an import, the index is quicker to read than so many records.
+			if (needsFullLoad || changedIds.size > INDEX_BATCH) await loadAll();
+			const changed = [...changedIds];
+			changedIds.clear();
+			await replaceScans(changed, listFromRecords);
+			// One batch a turn, so that a delete or an edit shows without waiting for the rest.
+			await replaceScans(outdatedIds.splice(0, INDEX_BATCH), rebuildIndex);
+			if (outdatedIds.length > 0) void system.nextTask().then(refreshSavedList);
+		} catch (error) {
+			logError("Saved List could not be loaded", error);
 			needsFullLoad = true;
 			useSavedList.setState({ status: "failed" });
 		}
@@ -86,11 +102,7 @@ onScanChange(({ id }) => {
 	if (id) changedIds.add(id);
 	else {
 		needsFullLoad = true;
-		useSavedList.setState({
-			summaries: [],
-			problems: new Map(),
-			searchTexts: new Map(),
-		});
+		useSavedList.setState(emptyListing());
 	}
 	if (watchers > 0) refreshSavedList();
 });

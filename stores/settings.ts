@@ -12,6 +12,7 @@ export const useSettings = create<Settings>(() =>
 export function loadSettings(): void {
 	useSettings.setState(
 		settingsSchema.parse(parseJson(preferences().getString(KEY) ?? "")),
+		true,
 	);
 }
 

@@ -20,10 +20,12 @@ const CARRY = 0.05;
  * open and must be built anew for each scan, which slows every search key.
  */
 export function SwipeToDelete({
+	enabled,
 	onDrag,
 	onSwipe,
 	children,
 }: {
+	enabled: boolean;
 	onDrag(): void;
 	onSwipe(): void;
 	children: ReactNode;
@@ -35,6 +37,7 @@ export function SwipeToDelete({
 	}));
 	const pan = Gesture.Pan()
 		.withTestId("swipe")
+		.enabled(enabled)
 		.activeOffsetX(-10)
 		.onStart(() => {
 			scheduleOnRN(setEverDragged, true);
@@ -56,13 +59,14 @@ export function SwipeToDelete({
 				</View>
 			)}
 			<GestureDetector gesture={pan} touchAction="pan-y">
-				<Animated.View style={sliding}>{children}</Animated.View>
+				<Animated.View style={[styles.row, sliding]}>{children}</Animated.View>
 			</GestureDetector>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
+	row: { backgroundColor: palette.ground },
 	backing: {
 		position: "absolute",
 		top: 0,

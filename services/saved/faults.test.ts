@@ -27,7 +27,7 @@ async function stateAtNextLaunch(): Promise<string[]> {
 	for (const { id, preview, imagePath } of summaries) {
 		const scan = await readScan(id);
 		expect(scan).toMatchObject({ shareText: preview, imagePath });
-		expect(searchTexts.get(id)).toContain(preview.toLowerCase());
+		expect(searchTexts.get(id).folded).toContain(preview.toLowerCase());
 		const [image, thumbnail] = [imagePath, thumbnailName(imagePath)].map(
 			(name) => `${IMAGE_FOLDER}/${name}`,
 		);
