@@ -37,7 +37,10 @@ test.each([
 	"https://example.com/\u202egnp.exe",
 	"https://example.com\nmore",
 	"tel:*#06#",
-	"tel:5550100,1234",
+	"tel:5550100#",
+	"+40.7128 -74.0060",
+	"+40.7128 74.0060",
+	"+40.712800",
 	"5550100123",
 ])("%j is plain text, with nothing to open or dial", (value) => {
 	expect([valueTypeOf("qr", value), webLink(value), dialLink(value)]).toEqual([
@@ -51,8 +54,20 @@ test("only the scheme of a link is lowered", () => {
 	expect(webLink("HTTPS://EXAMPLE.COM/A")).toBe("https://EXAMPLE.COM/A");
 });
 
-test("a number is dialled without its punctuation", () => {
-	expect(dialLink("tel:%2B1 (555) 010-0100")).toBe("tel:+15550100100");
+test.each([
+	["tel:%2B1 (555) 010-0100", "+15550100100"],
+	["+1.555.010.0100", "+15550100100"],
+	["tel:+44 (0)20 7946 0958", "+442079460958"],
+	["+44 (0) 20 7946 0958", "+442079460958"],
+	["tel:+44%2020%207946%200958", "+442079460958"],
+	["tel:(020) 7946 0958", "02079460958"],
+	["tel:+1-555-010-0100;ext=12", "+15550100100,12"],
+	["tel:5550100 ext. 12", "5550100,12"],
+	["tel:5550100x12", "5550100,12"],
+	["tel:5550100,,1234#", "5550100,,1234%23"],
+	["tel:5550100p12w34", "5550100,12;34"],
+])("%j dials %s", (value, dialled) => {
+	expect(dialLink(value)).toBe(`tel:${dialled}`);
 });
 
 test("whatever a code holds, Open gets only a web address and Dial only digits", () => {

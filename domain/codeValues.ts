@@ -8,8 +8,13 @@ const RETAIL_FORMATS: CodeFormat[] = ["ean13", "ean8", "upca", "upce"];
 // Invisible and direction-changing characters could make the confirmation show another address.
 const WEB_ADDRESS = /^https?:\/\/[^\s\p{C}/\\?#][^\s\p{C}\\]*$/iu;
 
-// Digits alone are as likely a serial number, so a phone number needs `tel:` or a country code.
-const PHONE_NUMBER = /^(?:tel:\s*(?:\+|%2b)?|\+(?=(?:\D*\d){7}))[\d ().-]+$/i;
+// A number, then pauses and waits with their digits, or an extension (RFC 3966).
+const TEL_LINK =
+	/^tel:(?:\/\/)?\s*(\+?[\d ().-]+)((?:[,;pw]+\d+)*#?|(?:;ext=|,? ?(?:ext\.?|x) ?)\d+)$/i;
+// Digits alone are as likely a serial number, so without `tel:` it takes a country code.
+const INTERNATIONAL_NUMBER =
+	/^\+(?=(?:\D*\d){7})\d(?:[ .-]?\d| ?\(\d+\)[ -]?\d)+$/;
+const DECIMALS = /^\+\d+\.\d{1,7}$|\.\d+ \d+\./;
 
 const PATTERNS: [ValueType, RegExp][] = [
 	["email", /^(mailto:|matmsg:|[^\s@:/]+@[^\s@:/.]+(\.[^\s@:/.]+)+$)/i],
@@ -29,12 +34,23 @@ export function webLink(value: string): string | null {
 		: null;
 }
 
-/** The link to hand to the system for Dial: digits only, so never a service code such as *#06#. */
+/** The link to hand to the system for Dial: a number and what follows once it answers, so never a service code such as *#06#. */
 export function dialLink(value: string): string | null {
-	const number = value.trim();
-	if (!PHONE_NUMBER.test(number)) return null;
-	const digits = number.replace(/%2b/i, "+").replace(/[^\d+]/g, "");
-	return /^\+?\d{3,15}$/.test(digits) ? `tel:${digits}` : null;
+	const plain = value.trim().replace(/%2[0bc]/gi, decodeURIComponent);
+	const isBare = INTERNATIONAL_NUMBER.test(plain) && !DECIMALS.test(plain);
+	const [, number = "", afterwards = ""] =
+		TEL_LINK.exec(isBare ? `tel:${plain}` : plain) ?? [];
+	// The bracketed trunk prefix is only for calls from inside the country.
+	const digits = number
+		.replace(/^((?:\+|00)\d{1,3}[ .-]*)\(0\)/, "$1")
+		.replace(/[^\d+]/g, "");
+	if (!/^\+?\d{3,15}$/.test(digits) || afterwards === "#") return null;
+	// Both platforms' diallers take a comma as a pause and a semicolon as a wait.
+	const tones = afterwards
+		.replace(/^\D*x\D*|p/gi, ",")
+		.replace(/w/gi, ";")
+		.replace("#", "%23");
+	return `tel:${digits}${tones}`;
 }
 
 export function valueTypeOf(format: CodeFormat, value: string): ValueType {
