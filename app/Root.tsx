@@ -9,6 +9,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { FeedbackLayer } from "@/components/ui/FeedbackLayer";
 import { layout } from "@/components/ui/layout";
+import { EDITOR_FONT_FILES } from "@/constants/editorFont";
 import { ScreenStack } from "./ScreenStack";
 
 void preventAutoHideAsync();
@@ -17,6 +18,7 @@ export function Root() {
 	const [fontsLoaded, fontError] = useFonts({
 		Inter_400Regular,
 		Inter_700Bold,
+		...EDITOR_FONT_FILES,
 	});
 	const ready = fontsLoaded || fontError !== null;
 	useEffect(() => {
