@@ -8,7 +8,7 @@ import { resultOfLayout } from "./result";
 import { type Splice, splicesBetween } from "./splices";
 
 export function textResultOf(lines: TextLine[], image: Size): TextResult {
-	const layout = layOutText(lines);
+	const layout = layOutText(lines, image);
 	const blocks = layout.blocks.map(({ text, box }) => ({
 		text,
 		box: boxWithin(box, image),
