@@ -1,16 +1,19 @@
 import { useState } from "react";
 import { useStore } from "zustand";
+import { BlockedByRefusal } from "@/components/scan/refusals";
 import { ScanView } from "@/components/scan/ScanView";
 import { TitleDialog } from "@/components/scan/TitleDialog";
 import { BarAction, Pill } from "@/components/ui/buttons";
 import { Trash } from "@/components/ui/icons";
 import { t } from "@/config/i18n";
-import { canSave, hasEdits, settle } from "@/domain/openScan";
+import { hasEdits, lacksContent, withPendingText } from "@/domain/openScan";
+import { suggestTitle } from "@/domain/titleSuggestion";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useOnce } from "@/hooks/useOnce";
-import { useRereading } from "@/hooks/useRereading";
-import { refusalMessage, storageCause } from "@/i18n/messages";
+import { useRescan } from "@/hooks/useRescan";
+import { storageCause } from "@/i18n/messages";
 import { bestEffort } from "@/services/bestEffort";
+import { logError } from "@/services/logger";
 import { saveDraft } from "@/services/saved/repository";
 import { system } from "@/services/system/system";
 import { closeDraft, currentDraft, type ScanStore } from "@/stores/draft";
@@ -24,10 +27,10 @@ function Draft({
 }: Pick<RouteProps<"Result">, "navigation"> & { store: ScanStore }) {
 	const open = useStore(store);
 	const keepImage = useSettings((settings) => settings.keepImage);
-	const rereading = useRereading(store);
+	const rescanner = useRescan(store);
 	const [naming, setNaming] = useState(false);
 	const [failure, setFailure] = useState<string>();
-	const liftGuard = useLeaveGuard(hasEdits(open), () =>
+	const liftGuard = useLeaveGuard({ guarded: hasEdits(open) }, () =>
 		ask({
 			title: t("result.discardTitle"),
 			body: t("result.discardBody"),
@@ -41,26 +44,25 @@ function Draft({
 		if (currentDraft() !== store) return;
 		try {
 			const { id } = await saveDraft(
-				{ ...settle(open).scan, title },
+				{ ...open.scan, title },
 				withImage ? open.imageUri : null,
 			);
 			void bestEffort(system.keepStoredData);
 			closeDraft();
 			liftGuard();
 			setNaming(false);
-			navigation.replace("SavedDetail", { id });
+			navigation.replace("SavedDetail", { id, justSaved: true });
 			notify(t("result.saved"));
 		} catch (error) {
+			logError("save a draft", error);
 			setFailure(t("result.notSaved", { cause: storageCause(error) }));
 		}
 	});
 
 	function askForTitle(): void {
-		// A name that is on the scan already is not lost by saving, but one that is too long would be.
-		const { refusal } = settle(open);
+		store.setState(withPendingText);
 		setFailure(undefined);
-		if (refusal?.reason === "tooLong") notify(refusalMessage(refusal));
-		else setNaming(true);
+		setNaming(true);
 	}
 
 	return (
@@ -68,7 +70,7 @@ function Draft({
 			<ScanView
 				store={store}
 				title={t(`kind.${open.scan.kind}`)}
-				rereading={rereading}
+				rescanner={rescanner}
 				actions={
 					<>
 						<BarAction
@@ -76,12 +78,19 @@ function Draft({
 							label={t("action.discard")}
 							onPress={() => navigation.popTo("Home")}
 						/>
-						<Pill
-							label={t("action.save")}
-							disabled={!canSave(open) || rereading.busy}
-							style={{ flexGrow: 2 }}
-							onPress={askForTitle}
-						/>
+						<BlockedByRefusal store={store} grow={2}>
+							{(blocked) => (
+								<Pill
+									label={t("action.save")}
+									disabled={
+										blocked ||
+										rescanner.busy ||
+										lacksContent(withPendingText(open).scan)
+									}
+									onPress={askForTitle}
+								/>
+							)}
+						</BlockedByRefusal>
 					</>
 				}
 			/>
@@ -89,6 +98,7 @@ function Draft({
 				<TitleDialog
 					heading={t("result.saveTitle")}
 					title={open.scan.title}
+					suggestion={suggestTitle(open.scan)}
 					failure={failure}
 					onSubmit={(title) => save(title, keepImage)}
 					fallback={

@@ -1,66 +1,68 @@
-import { useEffect, useState } from "react";
-import { View } from "react-native";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
+import { ScanAnother } from "@/components/scan/ScanAnother";
 import { ScanView } from "@/components/scan/ScanView";
 import { TitleDialog } from "@/components/scan/TitleDialog";
-import { AppText } from "@/components/ui/AppText";
 import { BarAction, Chip, Pill, RoundAction } from "@/components/ui/buttons";
 import { Busy, EmptyState } from "@/components/ui/EmptyState";
 import { Frame } from "@/components/ui/Frame";
 import { CircleAlert, Pencil, RefreshCw, Trash } from "@/components/ui/icons";
-import { layout } from "@/components/ui/layout";
 import { t } from "@/config/i18n";
+import { suggestTitle } from "@/domain/titleSuggestion";
 import { useAutosave } from "@/hooks/useAutosave";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
 import { useOnce } from "@/hooks/useOnce";
-import { useRereading } from "@/hooks/useRereading";
+import { useRescan } from "@/hooks/useRescan";
 import { useSavedScan } from "@/hooks/useSavedScan";
-import { dateAndTime, failureMessage } from "@/i18n/messages";
+import { dateAndTime } from "@/i18n/messages";
 import { onScanChange } from "@/services/saved/changes";
-import { agreeToDelete, deleteAndTell } from "@/stores/deleting";
+import { confirmDelete, deleteAndTell } from "@/stores/deleting";
 import type { ScanStore } from "@/stores/draft";
-import { ask } from "@/stores/feedback";
-import type { RouteProps } from "./routes";
+import { notify, useFeedback } from "@/stores/feedback";
+import type { RouteProps, Routes } from "./routes";
 
-type Ways = { onLeave(): void; onReload(id: string): void };
+type DetailProps = Pick<Routes["SavedDetail"], "query" | "justSaved"> & {
+	onLeave(): void;
+	onReload(id: string): void;
+};
 
-function Editing({ store, onLeave, onReload }: Ways & { store: ScanStore }) {
+function Editing({
+	store,
+	query,
+	justSaved,
+	onLeave,
+	onReload,
+}: DetailProps & { store: ScanStore }) {
 	const { scan, imageUri } = useStore(store);
-	const { saver, state } = useAutosave(store);
-	const rereading = useRereading(store, saver);
+	const { saver, waiting, failure, emptied, liftGuard } = useAutosave(store);
 	const [naming, setNaming] = useState(false);
-	const failure =
-		state === "saved" || state === "waiting"
-			? undefined
-			: failureMessage(state);
-	const liftGuard = useLeaveGuard(failure !== undefined, async () => {
-		await saver.flush();
-		return (
-			saver.isIdle() ||
-			ask({
-				title: t("detail.leaveTitle"),
-				body: failure,
-				yes: t("detail.leave"),
-				no: t("result.keepEditing"),
-				destructive: true,
-			})
-		);
+
+	function showStoredScan(): void {
+		// An open question is about the scan as it was.
+		useFeedback.getState().question?.answer(false);
+		notify(t("detail.changedElsewhere"));
+		onReload(saver.id());
+	}
+
+	const rescanner = useRescan(store, async (next, newImageUri) => {
+		const replaced = await saver.replace(next, newImageUri);
+		if (!replaced) showStoredScan();
+		return replaced;
 	});
 
+	const onChangedElsewhere = useEffectEvent((id: string | null) => {
+		const { refusedFields, pendingText } = store.getState();
+		const holdsWork =
+			!saver.isIdle() || refusedFields.length > 0 || pendingText !== "";
+		if ((id ?? saver.id()) === saver.id() && !holdsWork) showStoredScan();
+	});
 	useEffect(
 		() =>
-			onScanChange(
-				({ id, elsewhere }) =>
-					elsewhere &&
-					(id ?? saver.id()) === saver.id() &&
-					saver.isIdle() &&
-					onReload(saver.id()),
-			),
-		[saver, onReload],
+			onScanChange(({ id, elsewhere }) => elsewhere && onChangedElsewhere(id)),
+		[],
 	);
 
 	const remove = useOnce(async () => {
-		if (!(await agreeToDelete(scan.title))) return;
+		if (!(await confirmDelete([scan]))) return;
 		// A waiting edit is written first, so that it is not lost if deleting fails.
 		await saver.flush();
 		if (!(await deleteAndTell(saver.id()))) return;
@@ -80,30 +82,24 @@ function Editing({ store, onLeave, onReload }: Ways & { store: ScanStore }) {
 			<ScanView
 				store={store}
 				title={scan.title}
-				rereading={rereading}
+				rescanner={rescanner}
 				beforeSending={saver.flush}
 				headerAction={
 					<RoundAction
 						icon={Pencil}
 						label={t("action.rename")}
-						disabled={rereading.busy}
+						disabled={rescanner.busy}
 						onPress={() => setNaming(true)}
 					/>
 				}
-				status={
+				query={query}
+				status={`${dateAndTime(scan.createdAt)} · ${t(waiting ? "result.saving" : "result.saved")}`}
+				problem={failure ?? (emptied ? t("detail.noLabels") : undefined)}
+				statusAction={
 					failure ? (
-						<View style={layout.stack}>
-							<AppText tone="error">
-								{t("result.notSaved", { cause: failure })}
-							</AppText>
-							<Chip label={t("action.retry")} onPress={saver.flush} />
-						</View>
+						<Chip label={t("action.retry")} onPress={saver.flush} />
 					) : (
-						<AppText
-							size="small"
-							tone="muted"
-							centred
-						>{`${dateAndTime(scan.createdAt)} · ${t(state === "saved" ? "result.saved" : "result.saving")}`}</AppText>
+						justSaved && <ScanAnother scan={scan} />
 					)
 				}
 				actions={
@@ -112,14 +108,17 @@ function Editing({ store, onLeave, onReload }: Ways & { store: ScanStore }) {
 							<BarAction
 								icon={RefreshCw}
 								label={t("action.rescan")}
-								disabled={rereading.busy}
-								onPress={rereading.rescan}
+								disabled={rescanner.busy}
+								onPress={() => {
+									void saver.flush();
+									rescanner.start("rescan");
+								}}
 							/>
 						)}
 						<BarAction
 							icon={Trash}
 							label={t("action.delete")}
-							disabled={rereading.busy}
+							disabled={rescanner.busy}
 							onPress={remove}
 						/>
 					</>
@@ -129,6 +128,7 @@ function Editing({ store, onLeave, onReload }: Ways & { store: ScanStore }) {
 				<TitleDialog
 					heading={t("result.renameTitle")}
 					title={scan.title}
+					suggestion={suggestTitle(scan)}
 					onSubmit={rename}
 					onDismiss={() => setNaming(false)}
 				/>
@@ -137,15 +137,18 @@ function Editing({ store, onLeave, onReload }: Ways & { store: ScanStore }) {
 	);
 }
 
-function Loading({ id, ...ways }: Ways & { id: string }) {
+function Loading({ id, ...props }: DetailProps & { id: string }) {
 	const loaded = useSavedScan(id);
-	if (typeof loaded === "object") return <Editing store={loaded} {...ways} />;
+	if (typeof loaded === "object") return <Editing store={loaded} {...props} />;
 	return (
 		<Frame title={t("action.saved")}>
 			{loaded ? (
 				<EmptyState icon={CircleAlert} title={t(`detail.${loaded}`)}>
 					{loaded === "failed" && (
-						<Pill label={t("action.retry")} onPress={() => ways.onReload(id)} />
+						<Pill
+							label={t("action.retry")}
+							onPress={() => props.onReload(id)}
+						/>
 					)}
 				</EmptyState>
 			) : (
@@ -160,6 +163,7 @@ export function SavedDetail({ navigation, route }: RouteProps<"SavedDetail">) {
 	return (
 		<Loading
 			key={loads}
+			{...route.params}
 			id={id}
 			onLeave={navigation.goBack}
 			onReload={(current) => setShown({ id: current, loads: loads + 1 })}

@@ -15,6 +15,8 @@ import { useFeedback } from "@/stores/feedback";
 import { loadSettings } from "@/stores/settings";
 import { Capture } from "./Capture";
 import { CrashGuard } from "./CrashGuard";
+import { Crop } from "./Crop";
+import { EnlargedPhoto } from "./EnlargedPhoto";
 import { Home } from "./Home";
 import { LiveRead } from "./LiveRead";
 import { Processing } from "./Processing";
@@ -82,6 +84,12 @@ export function ScreenStack() {
 					component={Result}
 					options={{ animation: "fade" }}
 				/>
+				<Stack.Group
+					screenOptions={{ animation: "fade", gestureEnabled: false }}
+				>
+					<Stack.Screen name="EnlargedPhoto" component={EnlargedPhoto} />
+					<Stack.Screen name="Crop" component={Crop} />
+				</Stack.Group>
 				<Stack.Screen name="SavedList" component={SavedList} />
 				<Stack.Screen
 					name="SavedDetail"

@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { ScanKind } from "@/domain/scan";
+import type { Box } from "@/domain/geometry";
+import type { Picture } from "@/domain/images";
+import type { Scan, ScanKind } from "@/domain/scan";
 import type { ScanJob } from "@/hooks/useRunningScan";
 
 export type Routes = {
@@ -12,6 +14,8 @@ export type Routes = {
 	SavedList: undefined;
 	/** `query` is the search that found the scan, whose match it opens on. */
 	SavedDetail: { id: string; query?: string; justSaved?: boolean };
+	EnlargedPhoto: { scan: Scan; image: Picture; boxes: Box[] };
+	Crop: undefined;
 	Settings: undefined;
 };
 

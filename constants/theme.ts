@@ -9,6 +9,7 @@ export const palette = {
 	primary: "#155dfc",
 	destructive: "#c10007",
 	error: "#ffa2a2",
+	caution: "#ffb900",
 	text: "#ffffff",
 	muted: "#a3b1c6",
 	scrim: "rgba(2, 6, 23, 0.72)",
@@ -24,6 +25,7 @@ export const accents = {
 export const space = { s: 8, m: 16, l: 24, xl: 32 } as const;
 export const RADIUS = 24;
 export const TARGET = 48;
+export const THUMB_SIZE = 22;
 export const COLUMN_WIDTH = 640;
 
 const face = (fontFamily: string, size: number, line: number) => ({

@@ -79,11 +79,21 @@ export function readMeasure(
 	measure: FaceMeasure,
 	typed: string,
 ): Parsed<number | null> {
-	const { low, high, unit, scale } = FACE_MEASURES[measure];
+	const { low, high, unit, scale, write } = FACE_MEASURES[measure];
 	const reading = readNumber(typed, low, high, unit);
 	return typeof reading.value === "number"
-		? { value: reading.value / scale }
+		? // As it will be shown, so that no hidden digits are stored.
+			{ value: Number(write(reading.value / scale)) / scale }
 		: reading;
+}
+
+function isCorrected(face: FaceItem, { originalFaces }: FaceResult): boolean {
+	const original = originalFaces.find(({ id }) => id === face.id);
+	return !original || faceLine(face) !== faceLine(original);
+}
+
+export function hasCorrectedValues(result: FaceResult): boolean {
+	return result.faces.some((face) => isCorrected(face, result));
 }
 
 export function editFace(
@@ -91,16 +101,10 @@ export function editFace(
 	id: string,
 	change: Partial<Pick<FaceItem, FaceMeasure | "note">>,
 ): FaceResult {
-	const original = result.originalFaces.find((face) => face.id === id);
 	const faces = result.faces.map((old) => {
 		if (old.id !== id) return old;
 		const face = { ...old, ...change };
-		const corrected = FACE_MEASURE_KEYS.some(
-			(measure) =>
-				writeMeasure(measure, face[measure]) !==
-				writeMeasure(measure, original?.[measure] ?? null),
-		);
-		return { ...face, edited: corrected || face.note !== "" };
+		return { ...face, edited: isCorrected(face, result) || face.note !== "" };
 	});
 	return { ...result, faces };
 }

@@ -1,16 +1,17 @@
-import { t } from "@/config/i18n";
+import { en } from "@/i18n/en";
 import { codeLine, revertCodes } from "./codes";
-import { faceLine } from "./faces";
+import { faceLine, hasCorrectedValues } from "./faces";
 import {
 	addLabels,
 	CONFIDENCE_FLOOR,
+	handAddedNames,
 	hasCorrections,
 	keepHandAdded,
 	shownLabels,
 } from "./labels";
 import type { Results, ScanKind } from "./scan";
 import { revertText } from "./text/edits";
-import { isBlank, type Refusal } from "./typedInput";
+import { isBlank } from "./typedInput";
 
 type KindRules<Result> = {
 	shareText(result: Result): string;
@@ -23,13 +24,12 @@ type KindRules<Result> = {
 	revert(result: Result): Result;
 	/** A new reading of the image, with whatever is kept of the old result. */
 	afterRescan(old: Result, fresh: Result): Result;
-	/** Whether a rescan would lose an edit. Without it, any edit is lost. */
-	rescanLoses?(result: Result): boolean;
+	/** Whether anything recognized was changed. Without it, any edit counts. */
+	hasCorrections?(result: Result): boolean;
+	/** What the person wrote beside the findings, for a question to name. */
+	additions?(result: Result): { handAdded?: string[]; notedFaces?: number[] };
 	/** Takes in what is still in the editor's field for adding items. */
-	takeUnadded?(
-		result: Result,
-		typed: string,
-	): { result: Result; refusal?: Refusal };
+	addTyped?(result: Result, typed: string): { result: Result };
 	/** Names to suggest on other scans. */
 	labelNames?(result: Result): string[];
 };
@@ -53,16 +53,16 @@ export const KIND_RULES: { [Kind in ScanKind]: KindRules<Results[Kind]> } = {
 		isEmpty: ({ labels }) => labels.length === 0,
 		savesEmpty: false,
 		isEdited: (result) =>
-			hasCorrections(result) ||
-			result.labels.some(({ confidence }) => confidence === null),
+			hasCorrections(result) || handAddedNames(result).length > 0,
 		revert: ({ originalLabels }) => ({
 			labels: originalLabels,
 			originalLabels,
 			minConfidence: CONFIDENCE_FLOOR,
 		}),
 		afterRescan: keepHandAdded,
-		rescanLoses: hasCorrections,
-		takeUnadded: addLabels,
+		hasCorrections,
+		additions: (result) => ({ handAdded: handAddedNames(result) }),
+		addTyped: addLabels,
 		labelNames: ({ labels }) => labels.map(({ name }) => name),
 	},
 	face: {
@@ -72,6 +72,12 @@ export const KIND_RULES: { [Kind in ScanKind]: KindRules<Results[Kind]> } = {
 		isEmpty: ({ faces }) => faces.length === 0,
 		savesEmpty: false,
 		isEdited: ({ faces }) => faces.some(({ edited }) => edited),
+		hasCorrections: hasCorrectedValues,
+		additions: ({ faces }) => ({
+			notedFaces: faces.flatMap(({ index, note }) =>
+				isBlank(note) ? [] : index,
+			),
+		}),
 		revert: (result) => ({ ...result, faces: result.originalFaces }),
 		afterRescan: (_, fresh) => fresh,
 	},
@@ -82,7 +88,7 @@ export const KIND_RULES: { [Kind in ScanKind]: KindRules<Results[Kind]> } = {
 				.flatMap((code) => [
 					codeLine(code),
 					// As the screen names them: "EAN-13", "Wi-Fi".
-					`${t(`code.format.${code.format}`)} · ${t(`code.type.${code.valueType}`)}: ${code.rawValue}`,
+					`${en.code.format[code.format]} · ${en.code.type[code.valueType]}: ${code.rawValue}`,
 				])
 				.join("\n"),
 		isEmpty: ({ codes }) => codes.length === 0,

@@ -7,7 +7,7 @@ import {
 	renameLabel,
 	undeleteLabel,
 } from "./labels";
-import { settle, withResult } from "./openScan";
+import { withPendingText, withResult } from "./openScan";
 import { readRecord } from "./records";
 import { searchTextOf } from "./summaries";
 import { sampleDraft } from "./testing/drafts";
@@ -48,7 +48,7 @@ const sorted = (rows) =>
 	rows.map(({ name, confidence }) => `${name} ${confidence}`).sort();
 
 /** The same rules on a plain list, with no ids or order. */
-function expectedRows(rows, step, { target, deleted, originals }) {
+function expectedRows(rows, step, { target, deleted, originals, hidden }) {
 	const isFree = (name, among) =>
 		name !== "" &&
 		name.length <= 60 &&
@@ -67,13 +67,16 @@ function expectedRows(rows, step, { target, deleted, originals }) {
 			return deleted && isFree(deleted.name, rows) ? [...rows, deleted] : rows;
 		case "add":
 		case "save":
-			return step.names
-				.map(tidy)
-				.reduce(
-					(all, name) =>
-						isFree(name, all) ? all.concat({ name, confidence: null }) : all,
-					rows,
+			return step.names.map(tidy).reduce((all, name) => {
+				const vouched = all.find(
+					(row) => hidden.includes(row.name) && fold(row.name) === fold(name),
 				);
+				if (vouched)
+					return all.map((row) =>
+						row === vouched ? { ...row, confidence: null } : row,
+					);
+				return isFree(name, all) ? all.concat({ name, confidence: null }) : all;
+			}, rows);
 		case "revert":
 			return originals;
 		case "rescan":
@@ -88,9 +91,9 @@ function expectedRows(rows, step, { target, deleted, originals }) {
 
 function apply(open, step, { target, deleted }) {
 	const { result } = open.scan;
-	const unadded = step.names.join(",");
+	const pendingText = step.names.join(",");
 	if (step.action === "save") {
-		const { scan } = settle({ ...open, unadded });
+		const { scan } = withPendingText({ ...open, pendingText });
 		const reloaded = readRecord(scan.id, JSON.stringify(scan));
 		expect(reloaded).toEqual(scan);
 		return reloaded;
@@ -99,7 +102,7 @@ function apply(open, step, { target, deleted }) {
 		rename: () => renameLabel(result, target?.id, step.names[0]),
 		delete: () => deleteLabel(result, target?.id),
 		undo: () => (deleted ? undeleteLabel(result, deleted) : result),
-		add: () => addLabels(result, unadded).result,
+		add: () => addLabels(result, pendingText).result,
 		filter: () => ({ ...result, minConfidence: step.percent / 100 }),
 		revert: () => KIND_RULES.label.revert(result),
 		rescan: () =>
@@ -140,7 +143,10 @@ test("any sequence of edits loses no label, doubles none and survives a reload",
 					originals = labelResultOf(step.fresh).labels;
 				// Replacing the whole result also ends the offer to undo.
 				if (["revert", "rescan"].includes(step.action)) undoable = [];
-				rows = expectedRows(rows, step, { target, deleted, originals });
+				const hidden = labels
+					.map(({ name }) => name)
+					.filter((name) => !open.scan.shareText.split(", ").includes(name));
+				rows = expectedRows(rows, step, { target, deleted, originals, hidden });
 				open = { ...open, scan: apply(open, step, { target, deleted }) };
 				expect(sorted(open.scan.result.labels)).toEqual(sorted(rows));
 				expectConsistent(open.scan, originals);

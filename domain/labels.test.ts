@@ -79,7 +79,7 @@ describe("renaming", () => {
 		["x".repeat(61), { reason: "tooLong", limit: 60 }],
 		[" CAFE ", { reason: "duplicate", name: "Café" }],
 	])("to %j is refused and changes nothing", (typed, refusal) => {
-		expect(readLabelName(park.labels, typed, dog.id)).toEqual({ refusal });
+		expect(readLabelName(park, typed, dog.id)).toEqual({ refusal });
 		expect(renameLabel(park, dog.id, typed)).toBe(park);
 	});
 });
@@ -120,11 +120,18 @@ describe("the confidence filter", () => {
 		]);
 	});
 
-	test("does not free a hidden label's name", () => {
-		expect(addLabels({ ...park, minConfidence: 1 }, "grass").refusal).toEqual({
-			reason: "duplicate",
-			name: "Grass",
-		});
+	test("shows a hidden label that is added by hand", () => {
+		const { result, refusal } = addLabels(
+			{ ...park, minConfidence: 1 },
+			"grass",
+		);
+		expect([
+			refusal,
+			shownLabels(result)
+				.map(({ name }) => name)
+				.join(),
+		]).toEqual([undefined, "Grass"]);
+		expect(result.labels).toHaveLength(park.labels.length);
 	});
 });
 

@@ -17,7 +17,7 @@ function nextOrder({ labels, originalLabels }: LabelResult): number {
 	);
 }
 
-function namesake(
+function labelNamed(
 	labels: LabelItem[],
 	name: string,
 	exceptId?: string,
@@ -40,7 +40,7 @@ export function labelResultOf(findings: LabelFinding[]): LabelResult {
 		const name = tidySpaces(finding.name).replace(/^./, (first) =>
 			first.toUpperCase(),
 		);
-		if (labels.length === MOST_RECOGNIZED || namesake(labels, name)) continue;
+		if (labels.length === MOST_RECOGNIZED || labelNamed(labels, name)) continue;
 		labels.push({
 			...numbered(labels.length),
 			name,
@@ -78,17 +78,21 @@ export function originalName(
 }
 
 export function readLabelName(
-	labels: LabelItem[],
+	{ labels, minConfidence }: LabelResult,
 	typed: string,
 	ownId?: string,
 ): Parsed<string> {
-	const reading = readName(typed, LENGTH_LIMITS.label);
-	const taken = reading.refusal
+	// Share text parts the names with commas.
+	if (typed.includes(",")) return { refusal: { reason: "comma" } };
+	const parsed = readName(typed, LENGTH_LIMITS.label);
+	const taken = parsed.refusal
 		? undefined
-		: namesake(labels, reading.value, ownId);
-	return taken
-		? { refusal: { reason: "duplicate", name: taken.name } }
-		: reading;
+		: labelNamed(labels, parsed.value, ownId);
+	if (!taken) return parsed;
+	const reason = isShown(taken, minConfidence)
+		? "duplicate"
+		: "hiddenDuplicate";
+	return { refusal: { reason, name: taken.name } };
 }
 
 export function renameLabel(
@@ -96,7 +100,7 @@ export function renameLabel(
 	id: string,
 	typed: string,
 ): LabelResult {
-	const { value: name } = readLabelName(result.labels, typed, id);
+	const { value: name } = readLabelName(result, typed, id);
 	if (name === undefined) return result;
 	const edited = name !== (originalName(result, id) ?? name);
 	return {
@@ -119,7 +123,7 @@ export function undeleteLabel(
 	result: LabelResult,
 	deleted: LabelItem,
 ): LabelResult {
-	if (namesake(result.labels, deleted.name)) return result;
+	if (labelNamed(result.labels, deleted.name)) return result;
 	const placeTaken = result.labels.some((label) => label.id === deleted.id);
 	const label = placeTaken
 		? { ...deleted, ...numbered(nextOrder(result)) }
@@ -155,15 +159,28 @@ export function addLabels(start: LabelResult, typed: string): Addition {
 	let refusal: Addition["refusal"] =
 		names.length === 0 ? { reason: "blank" } : undefined;
 	for (const name of names) {
-		const reading = readLabelName(result.labels, name);
-		if (reading.refusal) {
+		const parsed = readLabelName(result, name);
+		if (parsed.refusal?.reason === "hiddenDuplicate") {
+			// The person vouches for it, so it becomes their own and no filter hides it.
+			const hidden = parsed.refusal.name;
+			const labels = result.labels.filter((label) => label.name !== hidden);
+			result = appendByHand({ ...result, labels }, hidden);
+		} else if (parsed.refusal) {
 			refused.push(name.trim());
-			refusal ??= reading.refusal;
+			// Save drops a duplicate, but must not drop a name that is too long.
+			if (!refusal || parsed.refusal.reason === "tooLong")
+				refusal = parsed.refusal;
 		} else {
-			result = appendByHand(result, reading.value);
+			result = appendByHand(result, parsed.value);
 		}
 	}
 	return { result, leftOver: refused.join(", "), refusal };
+}
+
+export function handAddedNames({ labels }: LabelResult): string[] {
+	return labels.flatMap(({ name, confidence }) =>
+		confidence === null ? name : [],
+	);
 }
 
 /** A hand-added label wins over a newly recognized one of the same name, so no filter hides it. */
@@ -172,7 +189,9 @@ export function keepHandAdded(
 	fresh: LabelResult,
 ): LabelResult {
 	const byHand = old.labels.filter((label) => label.confidence === null);
-	const labels = fresh.labels.filter((label) => !namesake(byHand, label.name));
+	const labels = fresh.labels.filter(
+		(label) => !labelNamed(byHand, label.name),
+	);
 	return byHand
 		.map((label) => label.name)
 		.reduce(appendByHand, {
@@ -189,6 +208,6 @@ export function hasCorrections({
 }: LabelResult): boolean {
 	return (
 		labels.some((label) => label.edited) ||
-		originalLabels.some(({ name }) => !namesake(labels, name))
+		originalLabels.some(({ name }) => !labelNamed(labels, name))
 	);
 }

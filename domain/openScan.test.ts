@@ -2,11 +2,11 @@ import { codeResultOf } from "./codes";
 import { faceResultOf } from "./faces";
 import { labelResultOf } from "./labels";
 import {
-	canSave,
 	hasEdits,
+	lacksContent,
 	replaceResult,
-	settle,
 	withImage,
+	withPendingText,
 	withResult,
 } from "./openScan";
 import { SAMPLE_IMAGE, sampleDraft, sampleText } from "./testing/drafts";
@@ -32,16 +32,18 @@ test("a draft has edits only while it differs from what was recognized", () => {
 	).toEqual([false, true, false]);
 });
 
-test("unadded or refused text counts as an edit, and moving the filter does not", () => {
-	expect(hasEdits({ ...dog, unadded: "Rex" })).toBe(true);
-	expect(hasEdits({ ...dog, invalidFields: ["label-0"] })).toBe(true);
+test("pending or refused text counts as an edit, and moving the filter does not", () => {
+	expect(hasEdits({ ...dog, pendingText: "Rex" })).toBe(true);
+	expect(
+		hasEdits({ ...dog, refusedFields: [{ id: "1", label: "Label name" }] }),
+	).toBe(true);
 	expect(
 		hasEdits(replaceResult(dog, { ...dog.scan.result, minConfidence: 1 })),
 	).toBe(false);
 });
 
 test("whitespace can be saved but gives nothing to share", () => {
-	expect(canSave(typedOver(" \n"))).toBe(true);
+	expect(lacksContent(typedOver(" \n").scan)).toBe(false);
 	expect(typedOver(" \n").scan.shareText).toBe("");
 });
 
@@ -50,25 +52,31 @@ test.each([
 	["face", faceResultOf([], SAMPLE_IMAGE)],
 	["code", codeResultOf([], SAMPLE_IMAGE, 10)],
 ])("an empty %s scan can't be saved", (kind, result) => {
-	expect(canSave(sampleDraft(kind, result))).toBe(false);
+	expect(lacksContent(sampleDraft(kind, result).scan)).toBe(true);
 });
 
 test("a label still in the field enables Save and is saved", () => {
-	const open = { ...sampleDraft("label", labelResultOf([])), unadded: "Rex" };
-	expect(canSave(open)).toBe(true);
-	expect(settle(open).scan.shareText).toBe("Rex");
+	const open = {
+		...sampleDraft("label", labelResultOf([])),
+		pendingText: "Rex",
+	};
+	expect(lacksContent(withPendingText(open).scan)).toBe(false);
+	expect(withPendingText(open).scan.shareText).toBe("Rex");
 });
 
-test("settling takes in what it can and says why not the rest", () => {
-	expect(settle({ ...dog, unadded: "dog, Rex" })).toMatchObject({
+test("saving adds the typed names that are new", () => {
+	expect(withPendingText({ ...dog, pendingText: "dog, Rex" })).toMatchObject({
 		scan: { shareText: "Dog, Rex" },
-		refusal: { reason: "duplicate", name: "Dog" },
+		pendingText: "",
 	});
 });
 
-test("a refused field blocks Save until the result is replaced", () => {
-	const open = { ...dog, invalidFields: ["label-0"], unadded: "Rex" };
-	expect(canSave(open)).toBe(false);
+test("replacing the result clears refused and pending text", () => {
+	const open = {
+		...dog,
+		refusedFields: [{ id: "1", label: "Label name" }],
+		pendingText: "Rex",
+	};
 	expect(replaceResult(open, dog.scan.result)).toEqual({
 		...dog,
 		generation: 1,

@@ -1,4 +1,4 @@
-import type { Picture } from "./images";
+import { type ImageView, type Picture, WHOLE_IMAGE } from "./images";
 import { KIND_RULES } from "./kinds";
 import {
 	FORMAT_VERSION,
@@ -7,16 +7,21 @@ import {
 	type ScanKind,
 	type ScanSource,
 } from "./scan";
-import { isBlank, type Refusal } from "./typedInput";
+import { isBlank } from "./typedInput";
+
+export type RefusedField = { id: string; label: string };
 
 /** A scan on screen, a draft or a saved one, with what has been typed but not yet taken in. */
 export type OpenScan<Kind extends ScanKind = ScanKind> = {
 	scan: Scan<Kind>;
 	imageUri: string | null;
 	/** What is in the field for adding items. */
-	unadded: string;
-	/** The ids of fields whose text is refused. */
-	invalidFields: string[];
+	pendingText: string;
+	refusedFields: RefusedField[];
+	/** The refused field that a blocked action last pointed to. */
+	pointedTo?: RefusedField;
+	/** A draft's full-size photo and the part of it that is shown, so that a crop gains detail and can be widened. */
+	original?: { photo: Picture; view: ImageView };
 	/** Counts the times that the whole result was replaced, which empties every field's own state. */
 	generation: number;
 };
@@ -25,18 +30,20 @@ export function openScan<Kind extends ScanKind>(
 	scan: Scan<Kind>,
 	imageUri: string | null,
 ): OpenScan<Kind> {
-	return { scan, imageUri, unadded: "", invalidFields: [], generation: 0 };
+	return { scan, imageUri, pendingText: "", refusedFields: [], generation: 0 };
 }
 
 export type NewDraft<Kind extends ScanKind> = {
 	kind: Kind;
 	source: ScanSource;
 	image: Picture;
+	/** The file that `image` was prepared from. */
+	original?: Picture;
 	result: Results[Kind];
 };
 
 export function draftOf<Kind extends ScanKind>(
-	{ kind, source, image, result }: NewDraft<Kind>,
+	{ kind, source, image, original = image, result }: NewDraft<Kind>,
 	{ id, title, now }: { id: string; title: string; now: Date },
 ): OpenScan<Kind> {
 	const scan: Scan<Kind> = {
@@ -54,7 +61,10 @@ export function draftOf<Kind extends ScanKind>(
 		shareText: KIND_RULES[kind].shareText(result),
 		result,
 	};
-	return openScan(scan, image.uri);
+	return {
+		...openScan(scan, image.uri),
+		original: { photo: original, view: WHOLE_IMAGE },
+	};
 }
 
 export function withResult<Kind extends ScanKind>(
@@ -75,6 +85,7 @@ export function replaceResult<Kind extends ScanKind>(
 ): OpenScan<Kind> {
 	return {
 		...openScan(withResult(open.scan, result), open.imageUri),
+		original: open.original,
 		generation: open.generation + 1,
 	};
 }
@@ -90,35 +101,33 @@ export function withImage<Kind extends ScanKind>(
 	};
 }
 
-/** The scan as it is stored and shared, with unadded text taken in, and why any of that was not. */
-export function settle<Kind extends ScanKind>({
-	scan,
-	unadded,
-}: OpenScan<Kind>): { scan: Scan<Kind>; refusal?: Refusal } {
-	const taken = isBlank(unadded)
-		? undefined
-		: KIND_RULES[scan.kind].takeUnadded?.(scan.result, unadded);
-	return taken
-		? { scan: withResult(scan, taken.result), refusal: taken.refusal }
-		: { scan };
+/** Adds what is in the field for adding items, as Save does. A name that is there already is dropped. */
+export function withPendingText<Kind extends ScanKind>(
+	open: OpenScan<Kind>,
+): OpenScan<Kind> {
+	const { scan, pendingText } = open;
+	const added = KIND_RULES[scan.kind].addTyped?.(scan.result, pendingText);
+	return added
+		? { ...open, scan: withResult(scan, added.result), pendingText: "" }
+		: open;
+}
+
+/** Whether there is nothing in it that makes a scan of its kind. */
+export function lacksContent<Kind extends ScanKind>({
+	kind,
+	result,
+}: Scan<Kind>): boolean {
+	return !KIND_RULES[kind].savesEmpty && KIND_RULES[kind].isEmpty(result);
 }
 
 export function hasEdits<Kind extends ScanKind>({
 	scan,
-	unadded,
-	invalidFields,
+	pendingText,
+	refusedFields,
 }: OpenScan<Kind>): boolean {
 	return (
-		invalidFields.length > 0 ||
-		!isBlank(unadded) ||
+		refusedFields.length > 0 ||
+		!isBlank(pendingText) ||
 		KIND_RULES[scan.kind].isEdited(scan.result)
-	);
-}
-
-export function canSave<Kind extends ScanKind>(open: OpenScan<Kind>): boolean {
-	const { scan } = settle(open);
-	const { savesEmpty, isEmpty } = KIND_RULES[scan.kind];
-	return (
-		open.invalidFields.length === 0 && (savesEmpty || !isEmpty(scan.result))
 	);
 }

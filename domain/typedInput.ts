@@ -3,7 +3,8 @@ import { LENGTH_LIMITS } from "./scan";
 export type Refusal =
 	| { reason: "blank" }
 	| { reason: "tooLong"; limit: number }
-	| { reason: "duplicate"; name: string }
+	| { reason: "duplicate" | "hiddenDuplicate"; name: string }
+	| { reason: "comma" }
 	| { reason: "notInRange"; low: number; high: number };
 
 /** What typed text means, or why it is refused. */

@@ -17,13 +17,13 @@ test("check 8: a rename, a deletion and an added label are saved", async ({
 	await app.press("Add label");
 	await app.save();
 	await page.reload();
-	await app.openSaved("Label");
+	await app.openSaved("Friend");
 
 	const kept = recognized
 		.filter((name) => name !== "Wine glass")
 		.map((name) => (name === "Person" ? "Friend" : name));
 	await expect(names).toHaveText([...kept, "Bicycle"]);
-	await expect(app.button("Rename Bicycle").locator("..")).toHaveText(
+	await expect(app.button("Rename Bicycle").locator("../..")).toHaveText(
 		"BicycleAdded by hand",
 	);
 });

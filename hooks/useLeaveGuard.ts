@@ -2,9 +2,12 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { system } from "@/services/system/system";
 
-/** While `guarded`, every way out waits for `mayLeave`. The returned function lifts the guard for good. */
+/**
+ * While `guarded`, every way out of the screen waits for `mayLeave`. While `losesWork`, closing the
+ * tab asks too. The returned function lifts the guard for good.
+ */
 export function useLeaveGuard(
-	guarded: boolean,
+	{ guarded, losesWork = guarded }: { guarded: boolean; losesWork?: boolean },
 	mayLeave: () => Promise<boolean>,
 ): () => void {
 	const navigation = useNavigation();
@@ -13,8 +16,8 @@ export function useLeaveGuard(
 		if (lifted.current || (await mayLeave())) navigation.dispatch(data.action);
 	});
 	useEffect(
-		() => (guarded ? system.warnBeforeClosing() : undefined),
-		[guarded],
+		() => (losesWork ? system.warnBeforeClosing() : undefined),
+		[losesWork],
 	);
 	return () => {
 		lifted.current = true;

@@ -18,10 +18,10 @@ export function storageCause(error: unknown): string {
 export function refusalMessage(refusal: Refusal): string {
 	if (refusal.reason === "tooLong")
 		return t("refusal.tooLong", { limit: refusal.limit.toLocaleString("en") });
-	if (refusal.reason === "duplicate") return t("refusal.duplicate", refusal);
-	return refusal.reason === "blank"
-		? t("refusal.blank")
-		: t("refusal.notInRange", refusal);
+	if (refusal.reason === "notInRange") return t("refusal.notInRange", refusal);
+	return "name" in refusal
+		? t(`refusal.${refusal.reason}`, refusal)
+		: t(`refusal.${refusal.reason}`);
 }
 
 export function dateAndTime(date: Date | string): string {

@@ -15,13 +15,18 @@ export function currentDraft(): ScanStore | undefined {
 	return draft;
 }
 
-export function releaseImageOf(store: ScanStore): void {
-	const { imageUri } = store.getState();
-	if (imageUri) temporaryImages.release(imageUri);
+/** Frees the temporary files of `old` that `kept` does not use. */
+export function releaseImages(old: OpenScan, kept?: OpenScan): void {
+	const urisOf = (open?: OpenScan) => [
+		open?.imageUri,
+		open?.original?.photo.uri,
+	];
+	for (const uri of new Set(urisOf(old)))
+		if (uri && !urisOf(kept).includes(uri)) temporaryImages.release(uri);
 }
 
 export function closeDraft(): void {
-	if (draft) releaseImageOf(draft);
+	if (draft) releaseImages(draft.getState());
 	draft = undefined;
 }
 

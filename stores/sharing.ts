@@ -1,5 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
 import { t } from "@/config/i18n";
+import { logError } from "@/services/logger";
 import { shareSheet } from "@/services/sharing/shareSheet";
 import { notify } from "@/stores/feedback";
 
@@ -7,7 +8,9 @@ export async function copyText(
 	text: string,
 	doneNotice: string = t("result.copied"),
 ): Promise<void> {
-	const copied = await setStringAsync(text).catch(() => false);
+	const copied = await setStringAsync(text).catch((error) =>
+		logError("copy", error),
+	);
 	notify(copied ? doneNotice : t("result.copyFailed"));
 }
 
@@ -18,7 +21,8 @@ export async function shareScan(
 	try {
 		if ((await shareSheet(text, imageUri)) === "unavailable")
 			await copyText(text, t("result.shareCopied"));
-	} catch {
+	} catch (error) {
+		logError("share", error);
 		notify(t("result.shareFailed"));
 	}
 }

@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
 import { AppState } from "react-native";
 import { Root } from "@/app/Root";
 import { announceChange } from "@/services/saved/changes";
 import { useFeedback } from "@/stores/feedback";
+import { valuesIn } from "./fakes/mmkv";
 import { recognizeAs } from "./standInRecognizer";
 
 jest.mock("@/services/recognition/recognizer", () =>
@@ -52,8 +54,8 @@ export const isHome = () => shows("Everything stays on this device.");
 export async function tap(...names: (string | RegExp)[]): Promise<void> {
 	for (const name of names) {
 		fireEvent.press(action(name));
-		// Source Picker waits for the system's picker to leave.
-		await pass(name === "Gallery" ? 600 : undefined);
+		// The app waits for the system's picker to leave.
+		await pass(/^(Gallery|.* another)/.test(String(name)) ? 600 : undefined);
 	}
 }
 
@@ -70,6 +72,29 @@ export async function type(label: string, text: string): Promise<void> {
 	fireEvent.changeText(field(label), text);
 	await pass();
 }
+
+/** As a screen reader does it, in steps of five. */
+export async function raiseMinimumTo(percent: number): Promise<void> {
+	for (let value = 50; value < percent; value += 5)
+		fireEvent(field("Minimum confidence"), "accessibilityAction", {
+			nativeEvent: { actionName: "increment" },
+		});
+	await pass();
+}
+
+export const copied = () => setStringAsync.mock.calls.at(-1)?.[0];
+
+/** Saves a scan from the gallery, and gives a way to read its stored share text. */
+export async function scanAndSave(scanner: string) {
+	await scanFromGallery(scanner);
+	await tap("Save", "Save");
+	return () => storedScan().shareText;
+}
+
+export const storedScan = () =>
+	JSON.parse(
+		[...valuesIn("scans")].find(([key]) => key.startsWith("scan:"))[1],
+	);
 
 export async function scanFromGallery(scanner: string): Promise<void> {
 	await launch();

@@ -1,14 +1,17 @@
 import { View } from "react-native";
 import { t } from "@/config/i18n";
+import { EDITOR_FONT } from "@/constants/editorFont";
 import { space } from "@/constants/theme";
 import { editCode, readCodeValue } from "@/domain/codes";
 import { dialLink, webLink } from "@/domain/codeValues";
 import { LENGTH_LIMITS } from "@/domain/scan";
+import { firstMatch } from "@/domain/search";
+import { logError } from "@/services/logger";
 import { openLink } from "@/services/sharing/openLink";
 import { ask, notify } from "@/stores/feedback";
 import { CheckedField } from "../scan/CheckedField";
 import type { EditorProps } from "../scan/editing";
-import { AppText } from "../ui/AppText";
+import { AlertText, AppText } from "../ui/AppText";
 import { Chip } from "../ui/buttons";
 import { ExternalLink, Phone } from "../ui/icons";
 import { layout } from "../ui/layout";
@@ -31,10 +34,17 @@ async function follow(
 		}))
 	)
 		return;
-	await openLink(link).catch(() => notify(t("code.noApp")));
+	await openLink(link).catch((error) => {
+		logError("open a link", error);
+		notify(t("code.noApp"));
+	});
 }
 
-export function CodeEditor({ result, edit }: EditorProps<"code">) {
+export function CodeEditor({ result, edit, query }: EditorProps<"code">) {
+	if (result.codes.length === 0)
+		return <AlertText tone="muted">{t("empty.code")}</AlertText>;
+	const found =
+		query && result.codes.find(({ rawValue }) => firstMatch(rawValue, query));
 	return (
 		<>
 			{result.codes.map((code, position) => (
@@ -75,14 +85,16 @@ export function CodeEditor({ result, edit }: EditorProps<"code">) {
 						</AppText>
 					)}
 					<CheckedField
+						whole
 						multiline
 						autoCapitalize="none"
 						autoCorrect={false}
 						label={t("code.field", { number: position + 1 })}
 						value={code.rawValue}
+						query={code === found ? query : undefined}
 						read={(typed) => readCodeValue(code, typed)}
 						onValue={(value) => edit((old) => editCode(old, code.id, value))}
-						style={{ maxHeight: 240 }}
+						style={[EDITOR_FONT, { maxHeight: 240 }]}
 					/>
 				</View>
 			))}

@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 import { t } from "@/config/i18n";
 import { accents, palette, RADIUS, space } from "@/constants/theme";
 import {
@@ -14,17 +15,21 @@ import {
 import { type FaceItem, LENGTH_LIMITS } from "@/domain/scan";
 import { readWithin } from "@/domain/typedInput";
 import { CheckedField } from "../scan/CheckedField";
-import type { EditorProps } from "../scan/editing";
-import { AppText } from "../ui/AppText";
+import { type EditorProps, useScanStore } from "../scan/editing";
+import { AlertText, AppText } from "../ui/AppText";
 import { layout } from "../ui/layout";
 import { Toggle } from "../ui/Toggle";
 
-type FaceCardProps = Pick<EditorProps<"face">, "edit"> & {
+// The decimal pad has no minus, and Android has no numbers-and-punctuation keyboard.
+const SIGNED_KEYBOARD =
+	Platform.OS === "android" ? "numeric" : "numbers-and-punctuation";
+
+type FaceCardProps = Pick<EditorProps<"face">, "edit" | "query"> & {
 	face: FaceItem;
 	onFocus(): void;
 };
 
-function FaceCard({ face, edit, onFocus }: FaceCardProps) {
+function FaceCard({ face, edit, query, onFocus }: FaceCardProps) {
 	const { id, index } = face;
 	return (
 		<View style={layout.card}>
@@ -46,12 +51,12 @@ function FaceCard({ face, edit, onFocus }: FaceCardProps) {
 						<CheckedField
 							key={measure}
 							whole
+							id={`${id}:${measure}`}
 							selectTextOnFocus
 							label={t("face.field", { index, name })}
 							caption={name}
 							placeholder={UNKNOWN_VALUE}
-							// The decimal pad has no minus.
-							keyboardType={low < 0 ? "numbers-and-punctuation" : "decimal-pad"}
+							keyboardType={low < 0 ? SIGNED_KEYBOARD : "decimal-pad"}
 							value={face[measure]}
 							write={(value) =>
 								value === null ? "" : writeMeasure(measure, value) + unit
@@ -68,9 +73,11 @@ function FaceCard({ face, edit, onFocus }: FaceCardProps) {
 			</View>
 			<CheckedField
 				multiline
+				id={`${id}:note`}
 				label={t("face.field", { index, name: t("face.note") })}
 				caption={t("face.note")}
 				value={face.note}
+				query={query}
 				read={(typed) => readWithin(typed, LENGTH_LIMITS.note)}
 				onValue={(note) => edit((result) => editFace(result, id, { note }))}
 				onFocus={onFocus}
@@ -79,13 +86,23 @@ function FaceCard({ face, edit, onFocus }: FaceCardProps) {
 	);
 }
 
-export function FaceEditor({ result: { faces }, edit }: EditorProps<"face">) {
+export function FaceEditor({
+	result: { faces },
+	edit,
+	query,
+}: EditorProps<"face">) {
 	const [smilingOnly, setSmilingOnly] = useState(false);
-	// A card stays while it is worked on, even if a half-typed smile is under 50%.
+	// A card stays while it is worked on or holds an error, even if a half-typed smile is under 50%.
 	const [workedOn, setWorkedOn] = useState<string>();
-	if (faces.length === 0) return null;
+	const refused = useStore(useScanStore(), (open) => open.refusedFields);
+	if (faces.length === 0)
+		return <AlertText tone="muted">{t("empty.face")}</AlertText>;
 	const shown = faces.filter(
-		(face) => !smilingOnly || isSmiling(face) || face.id === workedOn,
+		(face) =>
+			!smilingOnly ||
+			isSmiling(face) ||
+			face.id === workedOn ||
+			refused.some(({ id }) => id.startsWith(`${face.id}:`)),
 	);
 	return (
 		<>
@@ -103,6 +120,7 @@ export function FaceEditor({ result: { faces }, edit }: EditorProps<"face">) {
 					key={face.id}
 					face={face}
 					edit={edit}
+					query={query}
 					onFocus={() => setWorkedOn(face.id)}
 				/>
 			))}

@@ -1,10 +1,11 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { t } from "@/config/i18n";
-import { accents } from "@/constants/theme";
+import { textScale } from "@/constants/textSize";
+import { accents, TARGET } from "@/constants/theme";
 import { CONFIDENCE_FLOOR } from "@/domain/labels";
 import { wholePercent } from "@/domain/percent";
 import { AppText } from "../ui/AppText";
-import { Chip } from "../ui/buttons";
+import { Tappable } from "../ui/buttons";
 import { layout } from "../ui/layout";
 import { PercentSlider } from "../ui/PercentSlider";
 
@@ -18,13 +19,19 @@ export function ConfidenceFilter({
 	onChange(minimum: number): void;
 }) {
 	const percent = wholePercent(minimum);
+	// Fixed sizes on both sides, so that changing words never move the slider under the finger.
+	const scale = textScale();
+	const side = (width: number) => ({
+		width: width * scale,
+		minHeight: Math.max(TARGET, 36 * scale),
+	});
 	return (
-		<View style={[layout.card, { gap: 0, paddingBottom: 4 }]}>
-			<View aria-hidden style={layout.row}>
-				<AppText style={layout.fill}>{t("label.minimum")}</AppText>
-				<AppText size="strong" style={{ color: accents.label }}>
-					{percent}%
+		<View style={[layout.wrap, layout.hairline, styles.row]}>
+			<View aria-hidden style={[styles.side, side(84)]}>
+				<AppText size="small" tone="muted">
+					{t("label.confidence")}
 				</AppText>
+				<AppText size="small">{t("label.atLeast", { percent })}</AppText>
 			</View>
 			<PercentSlider
 				label={t("label.minimum")}
@@ -33,25 +40,33 @@ export function ConfidenceFilter({
 				color={accents.label}
 				onChange={(moved) => onChange(moved / 100)}
 			/>
-			<View
-				style={[
-					layout.wrap,
-					{ minHeight: 44, justifyContent: "space-between" },
-				]}
-			>
-				<AppText aria-live="polite" tone="muted">
-					{hidden > 0
-						? t("label.hidden", { count: hidden })
-						: t("label.allShown")}
-				</AppText>
-				{hidden > 0 && (
-					<Chip
+			<View aria-live="polite" style={[styles.side, side(68)]}>
+				{hidden > 0 ? (
+					<Tappable
 						label={t("label.showAll")}
-						style={{ paddingHorizontal: 4 }}
+						style={[styles.side, layout.fill]}
 						onPress={() => onChange(CONFIDENCE_FLOOR)}
-					/>
+					>
+						<AppText size="small" tone="muted" style={styles.end}>
+							{t("label.hidden", { count: hidden })}
+						</AppText>
+						<AppText size="small" style={[styles.end, styles.link]}>
+							{t("label.showAll")}
+						</AppText>
+					</Tappable>
+				) : (
+					<AppText size="small" tone="muted" style={styles.end}>
+						{t("label.allShown")}
+					</AppText>
 				)}
 			</View>
 		</View>
 	);
 }
+
+const styles = StyleSheet.create({
+	row: { gap: 0 },
+	side: { justifyContent: "center" },
+	end: { textAlign: "right" },
+	link: { color: accents.label },
+});

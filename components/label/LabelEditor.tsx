@@ -1,128 +1,169 @@
 import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { t } from "@/config/i18n";
-import { space, TARGET } from "@/constants/theme";
 import {
 	deleteLabel,
 	isShown,
 	originalName,
-	readLabelName,
 	renameLabel,
 	undeleteLabel,
 } from "@/domain/labels";
-import type { LabelItem } from "@/domain/scan";
+import type { LabelItem, LabelResult } from "@/domain/scan";
+import { firstMatch } from "@/domain/search";
+import { engines } from "@/services/recognition/engines";
 import { system } from "@/services/system/system";
 import { notify } from "@/stores/feedback";
-import { CheckedField } from "../scan/CheckedField";
 import type { EditorProps } from "../scan/editing";
-import { AppText } from "../ui/AppText";
+import { AlertText, AppText } from "../ui/AppText";
 import { Chip } from "../ui/buttons";
 import { Undo2 } from "../ui/icons";
 import { layout } from "../ui/layout";
 import { ConfidenceFilter } from "./ConfidenceFilter";
-import { LabelRow } from "./LabelRow";
+import { LabelRow, ROW_HEIGHT } from "./LabelRow";
 import { NewLabel } from "./NewLabel";
+import { RenameRow } from "./RenameRow";
 
-export function LabelEditor({ result, edit }: EditorProps<"label">) {
+/** A label that gets its recognized name back is under the filter again. */
+function tellIfHidden(result: LabelResult, id: string): LabelResult {
+	const label = result.labels.find((each) => each.id === id);
+	if (label && !isShown(label, result.minConfidence))
+		notify(t("label.isHidden", { name: label.name }));
+	return result;
+}
+
+export function LabelEditor({ result, edit, query }: EditorProps<"label">) {
 	const [renaming, setRenaming] = useState<string[]>([]);
 	const [deleted, setDeleted] = useState<LabelItem[]>([]);
-	const lastDeleted: LabelItem | undefined = deleted[deleted.length - 1];
+	const lastDeleted = deleted.at(-1);
+	const { knownThings } = engines.label;
 
 	const startRenaming = useCallback(
 		(id: string) => setRenaming((ids) => [...ids, id]),
 		[],
 	);
-	const stopRenaming = useCallback(
-		(id: string) => setRenaming((ids) => ids.filter((other) => other !== id)),
-		[],
-	);
 	const remove = useCallback(
 		(label: LabelItem) => {
 			edit((old) => deleteLabel(old, label.id));
-			stopRenaming(label.id);
 			setDeleted((labels) => [...labels, label]);
-			system.announce(t("label.deleted"));
+			system.announce(t("label.deleted", { name: label.name }));
 		},
-		[edit, stopRenaming],
+		[edit],
 	);
 	const restore = useCallback(
 		(id: string, name: string) =>
 			edit((old) => {
 				const restored = renameLabel(old, id, name);
-				if (restored === old) notify(t("label.nameTaken"));
-				return restored;
+				if (restored === old) notify(t("label.nameTaken", { name }));
+				return tellIfHidden(restored, id);
 			}),
 		[edit],
 	);
 
+	function stopRenaming(id: string): void {
+		setRenaming((ids) => ids.filter((other) => other !== id));
+		edit((now) => tellIfHidden(now, id));
+	}
+
 	function undo(label: LabelItem): void {
-		if (undeleteLabel(result, label) === result) notify(t("label.nameTaken"));
-		edit((old) => undeleteLabel(old, label));
+		const restored = undeleteLabel(result, label);
+		if (restored === result) {
+			notify(t("label.nameTaken", { name: label.name }));
+			return;
+		}
+		edit(() => tellIfHidden(restored, label.id));
 		setDeleted((labels) => labels.slice(0, -1));
 	}
 
+	const isFound = ({ name }: LabelItem) =>
+		Boolean(query && firstMatch(name, query));
 	const shown = result.labels.filter(
 		(label) =>
 			isShown(label, result.minConfidence) || renaming.includes(label.id),
 	);
-	const rows = shown.map((label) => (
-		<LabelRow
-			key={label.id}
-			label={label}
-			was={label.edited ? originalName(result, label.id) : undefined}
-			onRename={startRenaming}
-			onRestore={restore}
-			onDelete={remove}
-		>
-			{renaming.includes(label.id) && (
-				<CheckedField
-					whole
-					autoFocus
-					selectTextOnFocus
-					returnKeyType="done"
-					label={t("label.name")}
-					value={label.name}
-					read={(typed) => readLabelName(result.labels, typed, label.id)}
-					onValue={(name) => edit((old) => renameLabel(old, label.id, name))}
-					onDone={() => stopRenaming(label.id)}
-				/>
-			)}
-		</LabelRow>
-	));
+	const hiddenMatch = shown.some(isFound)
+		? undefined
+		: result.labels.find(isFound);
+	const rows = shown.map((label) =>
+		renaming.includes(label.id) ? (
+			<RenameRow
+				key={label.id}
+				label={label}
+				result={result}
+				onName={(name) => edit((old) => renameLabel(old, label.id, name))}
+				onDone={() => stopRenaming(label.id)}
+			/>
+		) : (
+			<LabelRow
+				key={label.id}
+				label={label}
+				was={label.edited ? originalName(result, label.id) : undefined}
+				found={isFound(label)}
+				onRename={startRenaming}
+				onRestore={restore}
+				onDelete={remove}
+			/>
+		),
+	);
 	if (lastDeleted) {
+		const { name } = lastDeleted;
 		// Undo takes the deleted row's place and has no time limit.
 		rows.splice(
 			shown.filter(({ order }) => order < lastDeleted.order).length,
 			0,
 			<View
 				key="undo"
-				style={[layout.row, layout.hairline, { minHeight: TARGET + space.m }]}
+				style={[layout.row, layout.hairline, { minHeight: ROW_HEIGHT }]}
 			>
 				<AppText role="status" tone="muted" style={layout.fill}>
-					{t("label.deleted")}
+					{t("label.deleted", { name })}
 				</AppText>
 				<Chip
 					icon={Undo2}
-					label={t("action.undo")}
+					caption={t("action.undo")}
+					label={t("label.undo", { name })}
 					onPress={() => undo(lastDeleted)}
 				/>
 			</View>,
 		);
 	}
 
+	const recognizedAny = result.originalLabels.length > 0;
 	return (
 		<>
-			{result.originalLabels.length > 0 && (
-				<ConfidenceFilter
-					minimum={result.minConfidence}
-					hidden={result.labels.length - shown.length}
-					onChange={(minConfidence) =>
-						edit((old) => ({ ...old, minConfidence }))
-					}
-				/>
+			{!recognizedAny && rows.length === 0 && (
+				<AlertText tone="muted">
+					{knownThings
+						? `${t("empty.labelInBrowser")} ${t("label.knownThings", { things: knownThings })}`
+						: t("empty.label")}
+				</AlertText>
 			)}
-			{rows.length > 0 && <View>{rows}</View>}
+			<View>
+				{recognizedAny && (
+					<ConfidenceFilter
+						minimum={result.minConfidence}
+						hidden={result.labels.length - shown.length}
+						onChange={(minConfidence) =>
+							edit((old) =>
+								old.minConfidence === minConfidence
+									? old
+									: { ...old, minConfidence },
+							)
+						}
+					/>
+				)}
+				{rows}
+			</View>
+			{hiddenMatch && (
+				<AppText size="small" tone="muted">
+					{t("label.isHidden", { name: hiddenMatch.name })}
+				</AppText>
+			)}
 			<NewLabel result={result} edit={edit} />
+			{knownThings && (recognizedAny || rows.length > 0) && (
+				<AppText size="small" tone="muted">
+					{t("label.knownThings", { things: knownThings })}
+				</AppText>
+			)}
 		</>
 	);
 }

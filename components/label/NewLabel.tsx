@@ -1,18 +1,14 @@
-import { useEffect, useMemo, useState } from "react";
-import { View } from "react-native";
+import { useRef, useState } from "react";
+import { type TextInput, View } from "react-native";
 import { useStore } from "zustand";
 import { t } from "@/config/i18n";
 import { palette } from "@/constants/theme";
-import {
-	rankNames,
-	splitAtLastComma,
-	suggestNames,
-} from "@/domain/labelSuggestions";
+import { splitAtLastComma } from "@/domain/labelSuggestions";
 import { addLabels } from "@/domain/labels";
-import { fold, isBlank } from "@/domain/typedInput";
+import { useLabelSuggestions } from "@/hooks/useLabelSuggestions";
 import { system } from "@/services/system/system";
-import { refreshSavedList, useSavedList } from "@/stores/savedList";
 import { type EditorProps, useScanStore } from "../scan/editing";
+import { useRefusal } from "../scan/refusals";
 import { AppText } from "../ui/AppText";
 import { Chip, RoundAction } from "../ui/buttons";
 import { Field } from "../ui/Field";
@@ -21,26 +17,38 @@ import { layout } from "../ui/layout";
 
 export function NewLabel({ result, edit }: EditorProps<"label">) {
 	const store = useScanStore();
-	const typed = useStore(store, ({ unadded }) => unadded);
-	const [triedBlank, setTriedBlank] = useState(false);
-	const summaries = useSavedList((list) => list.summaries);
-	const ranked = useMemo(() => rankNames(summaries), [summaries]);
-	const taken = useMemo(
-		() => new Set(result.labels.map(({ name }) => fold(name))),
-		[result.labels],
+	const input = useRef<TextInput>(null);
+	const typed = useStore(store, ({ pendingText }) => pendingText);
+	const scanId = useStore(store, ({ scan }) => scan.id);
+	const [attempt, setAttempt] = useState<"added" | "refused">();
+	const suggestions = useLabelSuggestions(
+		typed,
+		result.labels.map(({ name }) => name),
+		scanId,
 	);
-	const suggestions = suggestNames(ranked, taken, typed);
-	useEffect(refreshSavedList, []);
+	// "Dog" may be on its way to "Doghouse", so a duplicate is an error only once it is tried.
+	const problem = addLabels(result, typed).refusal;
+	const refusal =
+		attempt === "refused" || problem?.reason === "tooLong"
+			? problem
+			: undefined;
+	useRefusal(
+		{ id: "new label", label: t("label.field") },
+		refusal !== undefined && refusal.reason !== "blank",
+		input,
+	);
 
-	function setTyped(unadded: string): void {
-		store.setState({ unadded });
-		setTriedBlank(false);
+	function type(pendingText: string): void {
+		store.setState({ pendingText });
+		setAttempt(undefined);
 	}
 
 	function add(names: string): void {
+		// A second tap on Add finds the field that the first one emptied.
+		if (attempt === "added" && names === "") return;
 		const addition = addLabels(result, names);
-		setTyped(addition.leftOver);
-		setTriedBlank(isBlank(names));
+		type(addition.leftOver);
+		setAttempt(addition.refusal ? "refused" : "added");
 		if (addition.result === result) return;
 		edit(() => addition.result);
 		system.announce(t("label.added"));
@@ -56,12 +64,9 @@ export function NewLabel({ result, edit }: EditorProps<"label">) {
 					label={t("label.field")}
 					placeholder={t("label.placeholder")}
 					value={typed}
-					refusal={
-						isBlank(typed) && !triedBlank
-							? undefined
-							: addLabels(result, typed).refusal
-					}
-					onChangeText={setTyped}
+					ref={input}
+					refusal={refusal}
+					onChangeText={type}
 					onSubmitEditing={() => add(typed)}
 					// react-native-web knows only the older of these two.
 					submitBehavior="submit"

@@ -3,17 +3,12 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { bestEffort } from "@/services/bestEffort";
 import { shrunkBitmap } from "@/services/images/pixels.web";
 
-/** Detail to spare for pinching in. */
-const ZOOM = 2;
-/** A long screenshot's canvas stays within what graphics chips can hold. */
-const MAX_SIDE = 8192;
-
 /** Fills its parent. A canvas, since Chromium keeps the pixels of every image element that it ever showed. */
 export function Photo({ uri, label = "" }: { uri: string; label?: string }) {
 	const canvas = useRef<HTMLCanvasElement>(null);
 	const [side, setSide] = useState(0);
 	const { scale } = useWindowDimensions();
-	const longSide = Math.min(MAX_SIDE, side * scale * ZOOM);
+	const longSide = Math.ceil(side * scale);
 
 	useEffect(() => {
 		const context = canvas.current?.getContext("bitmaprenderer");
@@ -28,9 +23,13 @@ export function Photo({ uri, label = "" }: { uri: string; label?: string }) {
 		});
 		return () => {
 			wanted = false;
-			context.transferFromImageBitmap(null);
 		};
 	}, [uri, longSide]);
+
+	useEffect(() => {
+		const context = canvas.current?.getContext("bitmaprenderer");
+		return () => context?.transferFromImageBitmap(null);
+	}, []);
 
 	return (
 		<View

@@ -1,41 +1,47 @@
-import { type ReactNode, useCallback, useState } from "react";
+import { StackActions, useNavigation } from "@react-navigation/native";
+import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { t } from "@/config/i18n";
-import { palette, space } from "@/constants/theme";
+import { space } from "@/constants/theme";
 import { KIND_RULES } from "@/domain/kinds";
 import {
 	hasEdits,
+	lacksContent,
 	type OpenScan,
 	replaceResult,
-	settle,
 } from "@/domain/openScan";
 import type { ScanKind } from "@/domain/scan";
-import { useOnce } from "@/hooks/useOnce";
-import type { Rereading } from "@/hooks/useRereading";
-import { useSideways } from "@/hooks/useSideways";
+import type { Rescanner } from "@/hooks/useRescan";
+import { describeLosses } from "@/i18n/losses";
 import type { ScanStore } from "@/stores/draft";
 import { ask, notify } from "@/stores/feedback";
 import { useSettings } from "@/stores/settings";
 import { copyText, shareScan } from "@/stores/sharing";
-import { AlertText, AppText } from "../ui/AppText";
-import { BarAction, Chip } from "../ui/buttons";
-import { Busy } from "../ui/EmptyState";
-import { Frame } from "../ui/Frame";
-import { Copy, ImageOff, Share2, Undo2 } from "../ui/icons";
+import { AppText } from "../ui/AppText";
+import { BarAction } from "../ui/buttons";
+import { Copy, ImagePlus, Share2, Undo2 } from "../ui/icons";
 import { layout } from "../ui/layout";
-import { Toggle } from "../ui/Toggle";
-import { type EditorProps, editResult, ScanStoreContext } from "./editing";
+import { Tool } from "../ui/Tool";
+import {
+	type EditorProps,
+	editResult,
+	ScanStoreContext,
+	type WorkspaceProps,
+} from "./editing";
 import { KIND_VIEWS } from "./kindViews";
-import { ScanPicture, SIDE_PICTURE_WIDTH } from "./ScanPicture";
+import { BlockedByRefusal } from "./refusals";
 
 type ScanViewProps = {
 	store: ScanStore;
 	title: string;
-	rereading: Rereading;
+	rescanner: Rescanner;
+	query?: string;
 	headerAction?: ReactNode;
-	/** Shown above the image. */
-	status?: ReactNode;
+	status?: string;
+	/** Why the scan is not saved. */
+	problem?: string;
+	statusAction?: ReactNode;
 	/** Follow Share and Copy in the bar. */
 	actions: ReactNode;
 	beforeSending?(): void;
@@ -48,137 +54,171 @@ function reverted<Kind extends ScanKind>(open: OpenScan<Kind>): OpenScan<Kind> {
 	);
 }
 
-function Findings<Kind extends ScanKind>({
+async function revert(store: ScanStore): Promise<void> {
+	const { scan } = reverted(store.getState());
+	const losses = describeLosses(store.getState(), scan.result);
+	if (lacksContent(scan)) losses.push(t("result.nothingLeft"));
+	const agreed = await ask({
+		title: t("result.revertTitle"),
+		body: losses.join(" "),
+		yes: t("result.revertConfirm"),
+		destructive: true,
+	});
+	if (!agreed) return;
+	store.setState(reverted);
+	notify(t("result.reverted"));
+}
+
+function KindWorkspace<Kind extends ScanKind>({
 	store,
-	open,
-	rotate,
-}: {
+	...props
+}: Omit<WorkspaceProps<Kind>, "edit" | "boxes" | "onEnlarge"> & {
 	store: ScanStore;
-	open: OpenScan<Kind>;
-	rotate?(): void;
 }) {
-	const { kind, result } = open.scan;
-	const { Editor, Tools } = KIND_VIEWS[kind];
+	const navigation = useNavigation();
+	const { scan, image } = props;
+	const { Workspace, boxes: boxesOf } = KIND_VIEWS[scan.kind];
+	const boxes = boxesOf?.(scan.result) ?? [];
 	const edit = useCallback<EditorProps<Kind>["edit"]>(
 		(change) => editResult<Kind>(store, change),
 		[store],
 	);
-	const kindName: ScanKind = kind;
+	const enlarge = () =>
+		navigation.isFocused() &&
+		navigation.dispatch(
+			StackActions.push("EnlargedPhoto", { scan, image, boxes }),
+		);
 	return (
 		<ScanStoreContext value={store}>
-			{Tools && <Tools result={result} edit={edit} rotate={rotate} />}
-			{KIND_RULES[kind].isEmpty(result) &&
-				!hasEdits({ ...open, unadded: "" }) && (
-					<AlertText tone="muted">{t(`empty.${kindName}`)}</AlertText>
-				)}
-			<Editor key={open.generation} result={result} edit={edit} />
+			<Workspace {...props} edit={edit} boxes={boxes} onEnlarge={enlarge} />
 		</ScanStoreContext>
 	);
 }
 
-/** Result and Saved Detail. */
+/** What Result and Saved Detail share for every kind: the status, the tools and the bar. */
 export function ScanView({
 	store,
 	title,
-	rereading,
+	rescanner,
+	query,
 	headerAction,
 	status,
+	problem,
+	statusAction,
 	actions,
 	beforeSending,
 }: ScanViewProps) {
 	const open = useStore(store);
-	const { scan, imageUri } = open;
+	const {
+		scan,
+		imageUri,
+		generation,
+		refusedFields: [refused],
+	} = open;
+	const { imageWidth: width, imageHeight: height, shareText } = scan;
+	const image = useMemo(
+		() => (imageUri ? { uri: imageUri, width, height } : undefined),
+		[imageUri, width, height],
+	);
 	const [includeImage, setIncludeImage] = useState(
 		useSettings.getState().shareIncludesImage,
 	);
-	const sideways = useSideways();
-	const { shareText } = settle(open).scan;
+	const cause = refused
+		? t("result.refused", { field: refused.label })
+		: problem;
 
-	const send = useOnce((deliver: () => Promise<void>) => {
-		beforeSending?.();
-		return deliver();
-	});
+	const statusLine = (onlyProblems = false) =>
+		(cause || (status && !onlyProblems)) && (
+			<View style={[layout.row, styles.status]}>
+				<AppText
+					size="small"
+					tone={cause ? "error" : "muted"}
+					role={problem ? "alert" : undefined}
+					centred={!statusAction}
+					style={layout.fill}
+				>
+					{cause ? t("result.notSaved", { cause }) : status}
+				</AppText>
+				{(problem || !onlyProblems) && statusAction}
+			</View>
+		);
 
-	async function revert(): Promise<void> {
-		if (
-			!(await ask({
-				title: t("result.revertTitle"),
-				body: t("result.revertBody"),
-				yes: t("result.revertConfirm"),
-				destructive: true,
-			}))
-		)
-			return;
-		store.setState(reverted(store.getState()));
-		notify(t("result.reverted"));
-	}
+	const tools = (
+		<>
+			{image && (
+				<Tool
+					icon={ImagePlus}
+					label={t("result.includeImage")}
+					caption={t("result.includeImageCaption")}
+					checked={includeImage}
+					onPress={() => {
+						setIncludeImage(!includeImage);
+						notify(
+							t(includeImage ? "result.imageLeftOut" : "result.imageIncluded"),
+						);
+					}}
+				/>
+			)}
+			<Tool
+				icon={Undo2}
+				label={t("result.revert")}
+				caption={t("result.revertConfirm")}
+				disabled={!hasEdits(open)}
+				onPress={() => revert(store)}
+			/>
+		</>
+	);
 
-	return (
-		<Frame
-			title={title}
-			action={headerAction}
-			bar={
-				<>
+	const bar = (
+		<>
+			<BlockedByRefusal store={store}>
+				{(blocked) => (
 					<BarAction
 						icon={Share2}
 						label={t("action.share")}
+						actsOnce
 						// iOS can't show Rescan's question over the share sheet.
-						disabled={!shareText || rereading.busy}
-						onPress={() =>
-							send(() => shareScan(shareText, includeImage ? imageUri : null))
-						}
+						disabled={blocked || !shareText || rescanner.busy}
+						onPress={() => {
+							beforeSending?.();
+							// Nothing waits for it: on Android a share may never settle.
+							void shareScan(shareText, includeImage ? imageUri : null);
+						}}
 					/>
+				)}
+			</BlockedByRefusal>
+			<BlockedByRefusal store={store}>
+				{(blocked) => (
 					<BarAction
 						icon={Copy}
 						label={t("action.copy")}
-						disabled={!shareText}
-						onPress={() => send(() => copyText(shareText))}
+						disabled={blocked || !shareText}
+						onPress={() => {
+							beforeSending?.();
+							void copyText(shareText);
+						}}
 					/>
-					{actions}
-				</>
-			}
-		>
-			{status}
-			<View style={[styles.parts, sideways && styles.sideBySide]}>
-				{imageUri && (
-					<View style={sideways && styles.beside}>
-						<ScanPicture scan={scan} uri={imageUri} />
-						{rereading.busy && <Busy label={t("processing.busy")} />}
-					</View>
 				)}
-				{!imageUri && scan.imagePath && (
-					<View style={[layout.card, layout.centre, sideways && styles.beside]}>
-						<ImageOff size={24} color={palette.muted} />
-						<AppText tone="muted">{t("result.imageMissing")}</AppText>
-					</View>
-				)}
-				<View style={[styles.parts, sideways && layout.fill]}>
-					<Findings
-						store={store}
-						open={open}
-						rotate={imageUri ? rereading.rotate : undefined}
-					/>
-					{imageUri && (
-						<Toggle
-							label={t("result.includeImage")}
-							value={includeImage}
-							onChange={setIncludeImage}
-						/>
-					)}
-					<Chip
-						icon={Undo2}
-						label={t("result.revert")}
-						disabled={!hasEdits(open)}
-						onPress={revert}
-					/>
-				</View>
-			</View>
-		</Frame>
+			</BlockedByRefusal>
+			{actions}
+		</>
+	);
+
+	return (
+		<KindWorkspace
+			store={store}
+			scan={scan}
+			image={image}
+			generation={generation}
+			query={generation === 0 ? query : undefined}
+			frame={{ title, action: headerAction, bar }}
+			status={statusLine}
+			tools={tools}
+			rescanner={rescanner}
+		/>
 	);
 }
 
 const styles = StyleSheet.create({
-	parts: { gap: space.m },
-	sideBySide: { flexDirection: "row", alignItems: "flex-start" },
-	beside: { width: SIDE_PICTURE_WIDTH },
+	status: { paddingHorizontal: space.l, paddingBottom: 4 },
 });

@@ -2,11 +2,13 @@ import { useForm } from "@tanstack/react-form";
 import { useRef } from "react";
 import { type TextInput, View } from "react-native";
 import { t } from "@/config/i18n";
+import { palette } from "@/constants/theme";
 import { readTitle } from "@/domain/typedInput";
 import { AlertText } from "../ui/AppText";
-import { Pill } from "../ui/buttons";
+import { Chip, Pill } from "../ui/buttons";
 import { FOCUSES_AT_ONCE } from "../ui/dialogFocus";
 import { Field } from "../ui/Field";
+import { TextQuote } from "../ui/icons";
 import { layout } from "../ui/layout";
 import { Dialog } from "../ui/Panel";
 
@@ -15,6 +17,8 @@ type Submit = (title: string) => Promise<void> | void;
 type TitleDialogProps = {
 	heading: string;
 	title: string;
+	/** A title to take with one tap. */
+	suggestion?: string;
 	failure?: string;
 	onSubmit: Submit;
 	/** Another way to submit, offered after a failure. */
@@ -25,6 +29,7 @@ type TitleDialogProps = {
 export function TitleDialog({
 	heading,
 	title,
+	suggestion,
 	failure,
 	onSubmit,
 	fallback,
@@ -63,6 +68,16 @@ export function TitleDialog({
 					/>
 				)}
 			</form.Field>
+			{suggestion && suggestion !== title && (
+				<Chip
+					icon={TextQuote}
+					label={t("result.useFirstLine", { line: suggestion })}
+					caption={suggestion}
+					keepsFocus
+					style={{ alignSelf: "flex-start", backgroundColor: palette.pressed }}
+					onPress={() => form.setFieldValue("title", suggestion)}
+				/>
+			)}
 			{failure && <AlertText>{failure}</AlertText>}
 			<View style={layout.wrap}>
 				<Pill

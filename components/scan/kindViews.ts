@@ -1,52 +1,45 @@
 import type { ComponentType } from "react";
-import type { Box, Point } from "@/domain/geometry";
-import { nearestBox } from "@/domain/photo/tiltedBox";
+import type { Box } from "@/domain/geometry";
 import type { Results, ScanKind } from "@/domain/scan";
-import { blockOutlines, textOfBlock } from "@/domain/text/blocks";
 import { CodeEditor } from "../code/CodeEditor";
 import { FaceEditor } from "../face/FaceEditor";
 import { LabelEditor } from "../label/LabelEditor";
-import { TextEditor, TextTools } from "../text/TextEditor";
+import { TextWorkspace } from "../text/TextWorkspace";
 import { type LucideIcon, QrCode, ScanFace, ScanText, Tags } from "../ui/icons";
-import type { EditorProps } from "./editing";
+import type { WorkspaceProps } from "./editing";
+import { listWorkspace } from "./listWorkspace";
 
 type KindView<Kind extends ScanKind> = {
 	icon: LucideIcon;
-	Editor: ComponentType<EditorProps<Kind>>;
-	/** Chips above the editor. `rotate` is absent when there is no image. */
-	Tools?: ComponentType<EditorProps<Kind> & { rotate?(): void }>;
-	boxes(result: Results[Kind]): Box[];
-	numbered?: boolean;
-	/** What a tap on the image copies. */
-	textAt?(result: Results[Kind], tap: Point, reach: number): string | undefined;
+	Workspace: ComponentType<WorkspaceProps<Kind>>;
+	/** What is outlined and numbered on the photo. */
+	boxes?(result: Results[Kind]): Box[];
 	readsLive?: boolean;
 };
 
 const boxesOf = (items: { box: Box }[]) => items.map(({ box }) => box);
 
 export const KIND_VIEWS: { [Kind in ScanKind]: KindView<Kind> } = {
-	text: {
-		icon: ScanText,
-		Editor: TextEditor,
-		Tools: TextTools,
-		boxes: ({ blocks }) => boxesOf(blocks),
-		textAt(result, tap, reach) {
-			const block = nearestBox(blockOutlines(result), tap, reach);
-			return block === undefined ? undefined : textOfBlock(result, block);
-		},
-		readsLive: true,
+	text: { icon: ScanText, Workspace: TextWorkspace, readsLive: true },
+	// The labels are the content, so their photo is small.
+	label: {
+		icon: Tags,
+		Workspace: listWorkspace(LabelEditor, {
+			photoShare: 0.19,
+			toolsBeside: true,
+		}),
 	},
-	label: { icon: Tags, Editor: LabelEditor, boxes: () => [] },
 	face: {
 		icon: ScanFace,
-		Editor: FaceEditor,
+		Workspace: listWorkspace(FaceEditor, { photoShare: 0.28 }),
 		boxes: ({ faces }) => boxesOf(faces),
-		numbered: true,
 	},
 	code: {
 		icon: QrCode,
-		Editor: CodeEditor,
+		Workspace: listWorkspace(CodeEditor, {
+			photoShare: 0.24,
+			toolsBeside: true,
+		}),
 		boxes: ({ codes }) => boxesOf(codes),
-		numbered: true,
 	},
 };

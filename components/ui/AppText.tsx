@@ -46,7 +46,8 @@ export function AlertText({
 // A browser turns sheets into classes once, and works inline styles out at every drawing.
 const sizes = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
-	base: { flexShrink: 1 },
+	// In a browser, an unbroken word would otherwise push its neighbours off the screen.
+	base: { flexShrink: 1, minWidth: 0 },
 	text: { color: palette.text },
 	muted: { color: palette.muted },
 	error: { color: palette.error },

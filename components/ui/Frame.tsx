@@ -21,6 +21,10 @@ type FrameProps = {
 	/** Without a title there is no header. */
 	title?: string;
 	action?: ReactNode;
+	/** Takes the place of the title and action, where height is scarce. */
+	toolbar?: ReactNode;
+	/** Stays under the header while the rest scrolls. */
+	banner?: ReactNode;
 	/** Actions that stay above the keyboard. */
 	bar?: ReactNode;
 	scrolls?: boolean;
@@ -31,6 +35,8 @@ type FrameProps = {
 export function Frame({
 	title,
 	action,
+	toolbar,
+	banner,
 	bar,
 	scrolls = true,
 	children,
@@ -46,21 +52,27 @@ export function Frame({
 					<View style={styles.header}>
 						<RoundAction
 							icon={ArrowLeft}
+							actsOnce
 							label={t("action.back")}
 							onPress={navigation.goBack}
 						/>
-						<AppText
-							role="heading"
-							size={title.length > 14 ? "strong" : "title"}
-							centred
-							numberOfLines={2}
-							style={layout.fill}
-						>
-							{title}
-						</AppText>
-						{action ?? <View style={{ width: TARGET }} />}
+						{toolbar ?? (
+							<>
+								<AppText
+									role="heading"
+									size={title.length > 14 ? "strong" : "title"}
+									centred
+									numberOfLines={2}
+									style={layout.fill}
+								>
+									{title}
+								</AppText>
+								{action ?? <View style={{ width: TARGET }} />}
+							</>
+						)}
 					</View>
 				)}
+				{banner}
 				{scrolls ? (
 					<KeyboardAwareScrollView
 						style={layout.fill}

@@ -5,6 +5,7 @@ import {
 	type PressableProps,
 	type StyleProp,
 	StyleSheet,
+	View,
 	type ViewStyle,
 } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -139,6 +140,20 @@ export function RoundAction({
 	);
 }
 
+/** A round control that lies over a photo. */
+export function FloatingAction({
+	icon,
+	...rest
+}: Common & { icon: LucideIcon }) {
+	return (
+		<Tappable {...rest} style={styles.floating}>
+			<View style={styles.disc}>
+				<LineIcon icon={icon} size={20} color={palette.text} />
+			</View>
+		</Tappable>
+	);
+}
+
 export function BarAction({ icon, ...rest }: Common & { icon: LucideIcon }) {
 	return (
 		<Tappable {...rest} style={styles.barAction}>
@@ -176,6 +191,8 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "center",
 	},
+	floating: { padding: 3 },
+	disc: { padding: 9, borderRadius: RADIUS, backgroundColor: palette.surface },
 	barAction: {
 		flexGrow: 1,
 		minWidth: TARGET,

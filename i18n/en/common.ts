@@ -3,6 +3,8 @@ export const common = {
 	action: {
 		back: "Back",
 		cancel: "Cancel",
+		close: "Close",
+		done: "Done",
 		retry: "Retry",
 		save: "Save",
 		share: "Share",
@@ -30,6 +32,9 @@ export const common = {
 		blank: "This can't be empty.",
 		tooLong: "Use at most {{limit}} characters.",
 		duplicate: "“{{name}}” is already on this scan.",
+		hiddenDuplicate:
+			"“{{name}}” is already on this scan, hidden by the filter.",
+		comma: "A label can't contain a comma.",
 		notInRange: "Enter a number from {{low}} to {{high}}.",
 	},
 } as const;

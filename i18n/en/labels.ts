@@ -1,9 +1,7 @@
 export const labels = {
 	label: {
 		minimum: "Minimum confidence",
-		allShown: "All labels shown",
-		hidden_one: "{{count}} label hidden",
-		hidden_other: "{{count}} labels hidden",
+		hidden: "{{count}} hidden",
 		showAll: "Show all",
 		name: "Label name",
 		rename: "Rename {{name}}",
@@ -11,8 +9,15 @@ export const labels = {
 		restore: "Restore {{name}}",
 		was: "Edited · was {{name}}",
 		byHand: "Added by hand",
-		deleted: "Label deleted",
-		nameTaken: "That name is in use by another label.",
+		deleted: "Deleted {{name}}",
+		undo: "Undo deleting {{name}}",
+		isHidden: "“{{name}}” is hidden by the confidence filter.",
+		knownThings:
+			"In a browser the scanner knows {{things}} everyday things. Phones know more.",
+		atLeast: "{{percent}}% or more",
+		confidence: "Confidence",
+		allShown: "All shown",
+		nameTaken: "Another label is called “{{name}}”. Rename that one first.",
 		field: "New label",
 		add: "Add label",
 		placeholder: "Bicycle, Helmet",

@@ -1,5 +1,6 @@
 import type { Scan } from "@/domain/scan";
 import { DISK_FULL, failSteps, heal } from "@/test/fakes/faults";
+import { valuesIn } from "@/test/fakes/mmkv";
 import { savedScan, withText } from "@/test/scans";
 import { type Autosaver, createAutosaver } from "./autosaver";
 import { parkedIds } from "./parkedEdits";
@@ -23,7 +24,7 @@ beforeEach(async () => {
 
 test("an edit is stored a second after typing stops", async () => {
 	type("One");
-	await pass(900);
+	await pass(500);
 	type("Two");
 	await pass(900);
 	expect(await storedText()).toBe(scan.shareText);
@@ -59,7 +60,24 @@ describe("an edit that full storage refused", () => {
 		expect(await storedText()).toBe("Kept");
 	});
 
-	test("is stored at the next launch", async () => {
+	test("is gone for good once abandoned", async () => {
+		await saver.cancel();
+		await saver.flush();
+		await saveParkedEdits();
+		expect(await storedText()).toBe(scan.shareText);
+	});
+});
+
+describe("an edit that was parked when the app closed", () => {
+	beforeEach(() => {
+		const edit = { scan: withText(scan, "Kept"), known: [scan.updatedAt] };
+		valuesIn("preferences").set(`parked:${scan.id}`, JSON.stringify(edit));
+	});
+
+	test("is stored at the next launch, and only once", async () => {
+		failSteps(/^remove preferences/);
+		await saveParkedEdits();
+		heal();
 		await saveParkedEdits();
 		expect([await storedText(), await countScans()]).toEqual(["Kept", 1]);
 		expect(parkedIds()).toEqual([]);
@@ -70,16 +88,33 @@ describe("an edit that full storage refused", () => {
 		await saveParkedEdits();
 		expect(await countScans()).toBe(0);
 	});
+
+	test("is stored if it is of format 1", async () => {
+		const old = require("@/test/fixtures/format-1/text.json");
+		valuesIn("scans").set(`scan:${old.id}`, JSON.stringify(old));
+		const edit = {
+			scan: { ...old, title: "Renamed", updatedAt: "2027-01-05T11:00:00.000Z" },
+			known: [old.updatedAt],
+		};
+		valuesIn("preferences").set(`parked:${old.id}`, JSON.stringify(edit));
+		await saveParkedEdits();
+		expect((await loadScan(old.id)).title).toBe("Renamed");
+	});
 });
 
-test("a parked edit that was stored after all is not stored twice", async () => {
-	failSteps(/^remove preferences/);
+test("a phone writes an edit once, without parking it", async () => {
+	failSteps(/^set preferences/);
 	type("Once");
 	await saver.flush();
-	heal();
-	expect(parkedIds()).toEqual([scan.id]);
-	await saveParkedEdits();
-	expect([await storedText(), await countScans()]).toEqual(["Once", 1]);
+	expect([heal(), await storedText()]).toEqual([false, "Once"]);
+});
+
+test("steady typing is never more than two seconds ahead of the store", async () => {
+	for (let key = 1; key <= 75; key++) {
+		type(String(key));
+		await pass(200);
+		if (key >= 10) expect(Number(await storedText())).toBeGreaterThan(key - 10);
+	}
 });
 
 test("cancelling drops a waiting edit", async () => {

@@ -1,9 +1,12 @@
 import { type FailureReason, reasonOf } from "@/domain/failure";
 import type { Scan } from "@/domain/scan";
+import { logError } from "../logger";
 import { forgetParkedEdit, parkEdit } from "./parkedEdits";
-import { saveEdit } from "./repository";
+import { loadScan, saveEdit } from "./repository";
 
 const IDLE_MS = 1000;
+/** Leaves the write time to finish within two seconds of the key. */
+const MAX_WAIT_MS = 1600;
 
 export type SaveState = "saved" | "waiting" | FailureReason;
 
@@ -12,10 +15,11 @@ export type Autosaver = {
 	id(): string;
 	isIdle(): boolean;
 	change(scan: Scan): void;
-	/** Writes a waiting edit now. A failure is reported, not thrown. */
-	flush(): Promise<void>;
-	/** Writes a whole new result, and image if given. If it throws, nothing has changed. */
-	replace(scan: Scan, newImageUri?: string): Promise<void>;
+	/** Writes a waiting edit now. A failure is returned, not thrown. */
+	flush(): Promise<FailureReason | undefined>;
+	/** Writes a whole new result, and image if given. If it throws, or answers false because the scan was changed elsewhere, nothing is written. */
+	replace(scan: Scan, newImageUri?: string): Promise<boolean>;
+	/** Drops a waiting edit for good. */
 	cancel(): Promise<void>;
 };
 
@@ -30,6 +34,8 @@ export function createAutosaver(
 	let lastStamp = Date.parse(opened.updatedAt);
 	let waiting: Scan | undefined;
 	let timer: ReturnType<typeof setTimeout> | undefined;
+	let deadline: ReturnType<typeof setTimeout> | undefined;
+	let failing = false;
 	let queue: Promise<unknown> = Promise.resolve();
 
 	// `updatedAt` tells revisions apart, so it must rise even if the clock does not.
@@ -38,11 +44,17 @@ export function createAutosaver(
 		return { ...scan, updatedAt: new Date(lastStamp).toISOString() };
 	}
 
+	function stopTimers(): void {
+		clearTimeout(timer);
+		clearTimeout(deadline);
+		deadline = undefined;
+	}
+
 	function addressed(scan: Scan): Scan {
 		return { ...scan, id: stored.id, imagePath: stored.imagePath };
 	}
 
-	function inTurn(task: () => Promise<void>): Promise<void> {
+	function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
 		const outcome = queue.then(task);
 		queue = outcome.catch(() => {});
 		return outcome;
@@ -51,6 +63,7 @@ export function createAutosaver(
 	async function write(scan: Scan, newImageUri?: string): Promise<void> {
 		const { id } = stored;
 		stored = await saveEdit(addressed(scan), known, newImageUri);
+		failing = false;
 		known = [
 			stored.updatedAt,
 			...known.filter((stamp) => stamp > stored.updatedAt),
@@ -61,18 +74,26 @@ export function createAutosaver(
 		onState(waiting ? "waiting" : "saved");
 	}
 
-	function flush(): Promise<void> {
-		clearTimeout(timer);
-		if (waiting) {
+	function flush(): Promise<FailureReason | undefined> {
+		stopTimers();
+		// Whoever closes the tab under "Not saved" has been asked, and gives the edit up.
+		if (waiting && !failing) {
 			known = [...known, waiting.updatedAt];
 			parkEdit({ scan: addressed(waiting), known });
 		}
 		const flushed = waiting;
 		return inTurn(async () => {
 			if (!flushed || !waiting || flushed.updatedAt <= stored.updatedAt) return;
-			await write(flushed).catch((error) =>
-				onState(reasonOf(error, "storageFailed")),
-			);
+			try {
+				await write(flushed);
+			} catch (error) {
+				logError("autosave", error);
+				failing = true;
+				await forgetParkedEdit(stored.id);
+				const reason = reasonOf(error, "storageFailed");
+				onState(reason);
+				return reason;
+			}
 		});
 	}
 
@@ -83,15 +104,22 @@ export function createAutosaver(
 			waiting = stamped(scan);
 			clearTimeout(timer);
 			timer = setTimeout(flush, IDLE_MS);
-			onState("waiting");
+			deadline ??= setTimeout(flush, MAX_WAIT_MS);
+			if (!failing) onState("waiting");
 		},
 		flush,
 		replace(scan, newImageUri) {
 			const replacement = stamped(scan);
-			return inTurn(() => write(replacement, newImageUri));
+			return inTurn(async () => {
+				const current = await loadScan(stored.id);
+				if (typeof current === "string" || !known.includes(current.updatedAt))
+					return false;
+				await write(replacement, newImageUri);
+				return true;
+			});
 		},
 		cancel() {
-			clearTimeout(timer);
+			stopTimers();
 			waiting = undefined;
 			return inTurn(() => forgetParkedEdit(stored.id));
 		},

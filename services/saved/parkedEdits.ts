@@ -4,8 +4,10 @@ import { parseJson } from "@/domain/records";
 import type { Scan } from "@/domain/scan";
 import { bestEffort } from "../bestEffort";
 import { preferences } from "../preferences";
+import { WRITES_AT_ONCE } from "./writesAtOnce";
 
 // A closing tab can't wait for IndexedDB, so an unsaved edit is first parked where writes are immediate.
+// Phones park nothing, but still take in what version 1.0 left.
 const PARKED = "parked:";
 
 const parkedSchema = z.object({
@@ -16,6 +18,7 @@ const parkedSchema = z.object({
 export type ParkedEdit = { scan: Scan; known: string[] };
 
 export function parkEdit(edit: ParkedEdit): void {
+	if (WRITES_AT_ONCE) return;
 	void bestEffort(() =>
 		preferences().set(PARKED + edit.scan.id, JSON.stringify(edit)),
 	);
