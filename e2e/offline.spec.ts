@@ -21,7 +21,7 @@ test("check 1: after one visit, text and the other scanners work offline", async
 	// A server of its own, so that it can be shut: offline mode alone may not reach workers.
 	const site = await serve(process.env.APP_DIR ?? "dist");
 	const app = await appOn(page, site.url);
-	await page.waitForFunction(() => navigator.serviceWorker.controller);
+	await expect(app.words("Ready for offline use")).toBeVisible();
 	await site.close();
 	await context.setOffline(true);
 	await page.reload();
