@@ -8,7 +8,12 @@ import {
 	checkIosProject,
 	prebuildIn,
 } from "./phones/nativeProjects";
-import { checkAutolinking, checkPatches } from "./phones/wrappers";
+import {
+	checkAutolinking,
+	checkCameraFromSource,
+	checkPatches,
+	checkPodVersions,
+} from "./phones/wrappers";
 
 async function checkPhones() {
 	const scratch = fs.mkdtempSync(path.join(os.tmpdir(), "phone-check-"));
@@ -16,10 +21,13 @@ async function checkPhones() {
 	const checks: Record<string, () => void | Promise<void>> = {
 		"The ML Kit patches are applied": checkPatches,
 		"The ML Kit modules autolink": checkAutolinking,
+		"The ML Kit pods agree": checkPodVersions,
+		"The camera is built without a code scanner": checkCameraFromSource,
 		"Both projects prebuild": () => prebuildIn(project),
 		"Android permissions and backup rules": () => checkAndroidProject(project),
-		"iOS permissions and backup rules": () => checkIosProject(project),
-		"Both bundles hold phone code only": () =>
+		"iOS scene life cycle, permissions and backup rules": () =>
+			checkIosProject(project),
+		"Both bundles hold release phone code only, with its licences": () =>
 			checkBundles(path.join(scratch, "bundles")),
 	};
 	for (const [name, check] of Object.entries(checks)) {

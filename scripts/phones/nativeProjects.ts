@@ -49,6 +49,22 @@ export async function checkAndroidProject(project: string): Promise<void> {
 	);
 	assert.equal(stateIn(main, "CAMERA"), "asked", "The app needs CAMERA");
 
+	assert(
+		release.manifest.application?.[0]["meta-data"]?.some(
+			({ $ }) =>
+				$["android:name"] === "com.google.mlkit.vision.DEPENDENCIES" &&
+				"tools:node" in $ &&
+				$["tools:node"] === "remove",
+		),
+		"Release builds must not ask Play services for its code scanner",
+	);
+
+	assert.match(
+		fs.readFileSync(path.join(project, "android/gradle.properties"), "utf8"),
+		/^expo\.camera\.barcode-scanner-enabled=false$/m,
+		"expo-camera's code scanner must be off",
+	);
+
 	const activity = AndroidConfig.Manifest.getMainActivityOrThrow(main).$;
 	for (const setting of ["orientation", "fontScale", "density", "locale"])
 		assert(
@@ -98,8 +114,25 @@ export function checkIosProject(project: string): void {
 		!plist.includes("NSMicrophoneUsageDescription"),
 		"iOS must not ask for the microphone",
 	);
+	const appDelegate = IOSConfig.Paths.getAppDelegate(project).contents;
+	// Built with Xcode 27, an app without the scene life cycle crashes at launch.
 	assert.match(
-		IOSConfig.Paths.getAppDelegate(project).contents,
+		plist,
+		/UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s,
+		"Info.plist must name the scene delegate",
+	);
+	assert.match(
+		appDelegate,
+		/class AppDelegate:.*ExpoReactNativeFactoryProvider/,
+		"The app delegate must hand React Native to the scene delegate",
+	);
+	assert.doesNotMatch(
+		appDelegate,
+		/UIWindow\(|startReactNative/,
+		"Only the scene delegate may open the window",
+	);
+	assert.match(
+		appDelegate,
 		/"mmkv", "scan-images".*isExcludedFromBackup = true/s,
 		"Scans must be excluded from iCloud backup",
 	);

@@ -18,16 +18,51 @@ type Linked = {
 	>;
 };
 
+function autolinking(command: string, platform: string) {
+	return JSON.parse(
+		outputOf(process.execPath, [
+			createRequire(__filename).resolve("expo/bin/autolinking"),
+			command,
+			"--json",
+			"--platform",
+			platform,
+		]),
+	);
+}
+
+/** The prebuilt expo-camera depends on Play services' code scanner, whatever app.json says. */
+export function checkCameraFromSource(): void {
+	assert(
+		autolinking("resolve", "android").configuration?.buildFromSource?.includes(
+			"expo-camera",
+		),
+		"Android must build expo-camera from source",
+	);
+}
+
+/** CocoaPods needs one version for all four, and 8.0.0 is reported not to link from Xcode 26 on. */
+export function checkPodVersions(): void {
+	for (const name of WRAPPERS) {
+		const folder = path.join(ROOT, "node_modules", name);
+		const [podspec] = fs
+			.readdirSync(folder)
+			.filter((file) => file.endsWith(".podspec"));
+		const pins = fs
+			.readFileSync(path.join(folder, podspec), "utf8")
+			.matchAll(/GoogleMLKit\/\w+["'], ["']([^"']+)/g);
+		assert.deepEqual(
+			[...pins].map(([, version]) => version),
+			["9.0.0"],
+			`${name} must use GoogleMLKit 9.0.0`,
+		);
+	}
+}
+
 export function checkAutolinking(): void {
 	for (const platform of PLATFORMS) {
-		const { dependencies }: Linked = JSON.parse(
-			outputOf(process.execPath, [
-				createRequire(__filename).resolve("expo/bin/autolinking"),
-				"react-native-config",
-				"--json",
-				"--platform",
-				platform,
-			]),
+		const { dependencies }: Linked = autolinking(
+			"react-native-config",
+			platform,
 		);
 		for (const name of WRAPPERS)
 			assert(

@@ -14,6 +14,10 @@ import type {
 	TextLine,
 } from "@/domain/findings";
 import { type Box, boxAround, cornersOf, type Quad } from "@/domain/geometry";
+import { judgeLine } from "@/domain/wordConfidence";
+import { savePadded } from "../images/flatten";
+import { measure } from "../images/measure";
+import { temporaryImages } from "../images/temporaryImages";
 import type { Engines } from "./engine";
 
 const FORMATS_BY_NUMBER: Record<number, CodeFormat | undefined> = {
@@ -32,11 +36,22 @@ const FORMATS_BY_NUMBER: Record<number, CodeFormat | undefined> = {
 	4096: "aztec",
 };
 
-/** The Android wrappers download any address that holds "http://". */
-function localFile(uri: string): string {
+/** Android's ML Kit rejects an image with a shorter side. */
+const MIN_SIDE = 32;
+
+async function withInput<Result>(
+	uri: string,
+	recognize: (file: string) => Promise<Result>,
+): Promise<Result> {
+	// The Android wrappers download any address that holds "http://".
 	if (!uri.startsWith("file://") || /https?:\/\//.test(uri))
 		throw new Error("ML Kit is given local files only");
-	return uri;
+	const { width, height } = await measure(uri);
+	if (Math.min(width, height) >= MIN_SIDE) return recognize(uri);
+	const padded = await savePadded(uri, MIN_SIDE);
+	return recognize(padded.uri).finally(() =>
+		temporaryImages.release(padded.uri),
+	);
 }
 
 function boxOf(frame: Frame | undefined): Box {
@@ -61,7 +76,7 @@ function linesOf(block: TextBlock): TextLine[] {
 	);
 	const share = Math.max(1, height / block.lines.length);
 	return block.lines.map((line, row) => ({
-		text: line.text,
+		...judgeLine(line.text, line.elements),
 		corners:
 			quadOf(line) ??
 			cornersOf([left, top + row * share, Math.max(1, width), share]),
@@ -91,30 +106,32 @@ export const engines: Engines = {
 	text: {
 		readsAnyWayUp: false,
 		find: async (uri) =>
-			(await TextRecognition.recognize(localFile(uri))).blocks.flatMap(linesOf),
+			(await withInput(uri, TextRecognition.recognize)).blocks.flatMap(linesOf),
 	},
 	label: {
 		find: async (uri) =>
-			(await ImageLabeling.label(localFile(uri))).map(
+			(await withInput(uri, ImageLabeling.label)).map(
 				({ text, confidence }) => ({ name: text, confidence }),
 			),
 	},
 	face: {
 		async find(uri) {
-			const faces = await FaceDetection.detect(localFile(uri), {
-				performanceMode: "accurate",
-				landmarkMode: "all",
-				classificationMode: "all",
-				contourMode: "none",
-				// The default, a tenth of the image's width, misses people in groups.
-				minFaceSize: 0.05,
-			});
+			const faces = await withInput(uri, (file) =>
+				FaceDetection.detect(file, {
+					performanceMode: "accurate",
+					landmarkMode: "all",
+					classificationMode: "all",
+					contourMode: "none",
+					// The default, a tenth of the image's width, misses people in groups.
+					minFaceSize: 0.05,
+				}),
+			);
 			return faces.map(faceOf);
 		},
 	},
 	code: {
 		limit: 10,
 		find: async (uri) =>
-			(await BarcodeScanning.scan(localFile(uri))).map(codeOf),
+			(await withInput(uri, BarcodeScanning.scan)).map(codeOf),
 	},
 };
