@@ -6,6 +6,7 @@ import { resetFiles } from "./fakes/fileSystem";
 import { decode, heldNatives } from "./fakes/manipulator";
 import { resetMmkv } from "./fakes/mmkv";
 import { resetPicker } from "./fakes/picker";
+import { resetShare } from "./fakes/share";
 
 jest.mock("@/services/logger", () => ({
 	...jest.requireActual("@/services/logger"),
@@ -43,10 +44,7 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-share", () => ({
-	__esModule: true,
-	default: { open: jest.fn(async () => ({ success: true })) },
-}));
+jest.mock("react-native-share", () => require("./fakes/share"));
 jest.mock("react-native-worklets", () =>
 	require("react-native-worklets/lib/module/mock"),
 );
@@ -87,4 +85,5 @@ beforeEach(() => {
 	resetFiles();
 	resetMmkv();
 	resetPicker();
+	resetShare();
 });

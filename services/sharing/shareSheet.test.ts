@@ -1,6 +1,8 @@
+import { AppState, Platform } from "react-native";
 import Share from "react-native-share";
 import { failSteps } from "@/test/fakes/faults";
 import { contentOf, Paths, putFile } from "@/test/fakes/fileSystem";
+import { shareNeverAnswers } from "@/test/fakes/share";
 import { IMAGE_FOLDER } from "@/test/scans";
 import { shareSheet } from "./shareSheet";
 
@@ -29,3 +31,17 @@ test("the sheet stays shut if the image can't be copied", async () => {
 	).rejects.toThrow();
 	expect(Share.open).not.toHaveBeenCalled();
 });
+
+if (Platform.OS === "android")
+	test("a share that is never answered ends when the app comes back", async () => {
+		jest.useFakeTimers();
+		shareNeverAnswers();
+		const ended = jest.fn();
+		void shareSheet("Hello", null).then(ended);
+		await jest.advanceTimersByTimeAsync(5000);
+		expect(ended).not.toHaveBeenCalled();
+		for (const [, listener] of AppState.addEventListener.mock.calls)
+			listener("active");
+		await jest.advanceTimersByTimeAsync(1000);
+		expect(ended).toHaveBeenCalledWith("offered");
+	});

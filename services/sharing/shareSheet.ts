@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
-import Share from "react-native-share";
 import { SHARE_FOLDER } from "../images/temporaryImages";
+import { systemShare } from "./systemShare";
 import type { ShareSheet } from "./types";
 
 /** Android shares files from the cache only. */
@@ -16,6 +16,6 @@ export const shareSheet: ShareSheet = async (message, imageUri) => {
 	const image = imageUri
 		? { url: await cacheCopy(imageUri), type: "image/jpeg" }
 		: {};
-	await Share.open({ message, ...image, failOnCancel: false });
+	await systemShare({ message, ...image });
 	return "offered";
 };
