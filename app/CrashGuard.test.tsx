@@ -8,8 +8,8 @@ import {
 } from "@/test/runningApp";
 
 let mockBroken = false;
-jest.mock("@/components/scan/BoxOverlay", () => ({
-	BoxOverlay() {
+jest.mock("@/components/text/TextPhoto", () => ({
+	TextPhoto() {
 		if (mockBroken) throw new Error("Broken on purpose");
 		return null;
 	},

@@ -1,7 +1,7 @@
 import { useRef } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import { BoxOverlay } from "@/components/camera/BoxOverlay";
 import { CameraStage } from "@/components/camera/CameraStage";
-import { BoxOverlay } from "@/components/scan/BoxOverlay";
 import { AppText } from "@/components/ui/AppText";
 import { Pill } from "@/components/ui/buttons";
 import { layout } from "@/components/ui/layout";

@@ -97,6 +97,28 @@ export function ScreenStack() {
 					options={OVER_LIST_OPTIONS}
 				/>
 				<Stack.Screen name="Settings" component={Settings} />
+				<Stack.Screen
+					name="Licences"
+					getComponent={() =>
+						(require("./Licences") as typeof import("./Licences")).Licences
+					}
+				/>
+				<Stack.Screen
+					name="LicenceText"
+					getComponent={() =>
+						(require("./LicenceText") as typeof import("./LicenceText"))
+							.LicenceText
+					}
+				/>
+				{__DEV__ && (
+					<Stack.Screen
+						name="DeviceCheck"
+						getComponent={() =>
+							(require("./DeviceCheck") as typeof import("./DeviceCheck"))
+								.DeviceCheck
+						}
+					/>
+				)}
 			</Stack.Navigator>
 		</NavigationContainer>
 	);

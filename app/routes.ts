@@ -17,6 +17,10 @@ export type Routes = {
 	EnlargedPhoto: { scan: Scan; image: Picture; boxes: Box[] };
 	Crop: undefined;
 	Settings: undefined;
+	Licences: undefined;
+	LicenceText: { id: number };
+	/** In development builds only. */
+	DeviceCheck: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<

@@ -52,3 +52,17 @@ test.describe("without camera permission", () => {
 		await expect(app.button("Take photo")).toBeEnabled();
 	});
 });
+
+test("a camera that another program holds says so, and offers Gallery", async ({
+	app,
+	page,
+}) => {
+	await page.evaluate(() => {
+		navigator.mediaDevices.getUserMedia = () =>
+			Promise.reject(new DOMException("In use", "NotReadableError"));
+	});
+	await app.press("Text", "Camera");
+	await expect(app.words("The camera won't start")).toBeVisible();
+	await app.choose("Gallery", printed());
+	await expect(app.field("Scanned text")).toHaveValue(PAGE_TEXT);
+});

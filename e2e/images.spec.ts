@@ -1,8 +1,13 @@
+import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { PAGE_TEXT, printed } from "./support/images";
 import { expect, test } from "./support/test";
 
+/** `printed()`, encoded by libheif's heif-enc. */
+const heic = () => readFile("e2e/support/printed.heic");
+
 const UNREADABLE = {
+	"a cut-off HEIC file": async () => (await heic()).subarray(0, 1000),
 	"an empty file": async () => Buffer.alloc(0),
 	"a text file": async () => Buffer.from("Not a photo"),
 	"a cut-off file": async () => (await printed()).subarray(0, 20),
@@ -26,6 +31,23 @@ const AWKWARD = {
 		sharp(await transparent())
 			.negate({ alpha: false })
 			.toBuffer(),
+	"black print beside pale fills on a transparent ground": async () =>
+		sharp(await transparent())
+			.composite([
+				{
+					input: {
+						create: {
+							width: 1100,
+							height: 220,
+							channels: 3,
+							background: "#cde8d0",
+						},
+					},
+					left: 90,
+					top: 480,
+				},
+			])
+			.toBuffer(),
 	"a photo with an EXIF rotation": async () =>
 		(await turned(270)).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
 	"a sideways page": async () => (await turned(90)).toBuffer(),
@@ -36,6 +58,36 @@ for (const [name, image] of Object.entries(AWKWARD))
 	test(`${name} is read`, async ({ app }) => {
 		await app.scan("Text", image());
 		await expect(app.field("Scanned text")).toHaveValue(PAGE_TEXT);
+	});
+
+test("a HEIC photo is read, and only then is its decoder loaded", async ({
+	app,
+	page,
+}) => {
+	const workers = [];
+	page.on("worker", (worker) => workers.push(worker.url()));
+	await app.scan("Text", printed());
+	await app.press("Discard");
+	expect(workers.join()).not.toContain("heic");
+	await app.scan("Text", heic(), "photo.jpg");
+	await expect(app.field("Scanned text")).toHaveValue(PAGE_TEXT);
+	expect(workers.join()).toContain("heic");
+});
+
+const UNSUPPORTED = {
+	PDF: async () => Buffer.from("%PDF-1.7\n%%EOF"),
+	TIFF: async () =>
+		sharp(await printed())
+			.tiff()
+			.toBuffer(),
+};
+
+for (const [format, file] of Object.entries(UNSUPPORTED))
+	test(`a ${format} is named by its content`, async ({ app }) => {
+		await app.pick("Text", file(), "photo.jpg");
+		await expect(app.words("This image can't be read")).toBeVisible();
+		await expect(app.words(new RegExp(`is a ${format}`))).toBeVisible();
+		await expect(app.button("Choose another photo")).toBeVisible();
 	});
 
 test("a misnamed image is read by its content", async ({ app }) => {

@@ -46,9 +46,13 @@ export const device = {
 		title: "About",
 		version: "Version {{version}}",
 		stored:
-			"Scanning runs on this device, with no account or server. Your scans, their images and these settings are stored only here and are left out of backups. Uninstalling the app, or clearing the site's data in a browser, deletes them.",
+			"Scanning runs on this device, with no account or server. Your scans, their images and these settings are stored only here and are left out of backups, so use Export to keep a copy. Uninstalling the app, or clearing the site's data in a browser, deletes them.",
 		mlKit:
-			"Phones scan with Google's ML Kit. On iOS it can check for updates and send Google usage and performance figures, with the device model and an identifier for this installation. The app can't turn that off. Google states that your images are not sent. On Android the app has no network access.",
+			"Phones scan with Google's ML Kit. On iOS it can check for updates and send Google usage and performance figures, with the device model and an identifier for this installation. The app can't turn that off. Google states that your images are not sent. On Android, release builds have no network access.",
+		licences: "Licences",
+		licence: "Licence",
+		licencesHelp:
+			"The app is built on these works. Some are only in the phone app, and some only in the browser's.",
 		limits: "Text scanning reads printed Latin-alphabet text, not handwriting.",
 	},
 } as const;

@@ -1,12 +1,16 @@
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
+import { works } from "@/assets/licences.json";
 import { PLATFORMS, runExpo } from "./commands";
 
 const BROWSER_PACKAGES =
-	/node_modules\/(@tensorflow|@vladmandic|@gutenye|onnxruntime-web|tesseract\.js|zxing-wasm|comlink|idb-keyval|react-native-web)\//;
+	/node_modules\/(@tensorflow|@vladmandic|@gutenye|onnxruntime-web|tesseract\.js|zxing-wasm|libheif-js|comlink|idb-keyval|react-native-web)\//;
 const BROWSER_OR_TEST_CODE =
-	/^\/?(test|e2e|scripts|services\/recognition\/browser)\/|\/testing\/|\.(web|test)\.[jt]sx?$/;
+	/^\/?(test|e2e|scripts|modules\/web-engines)\/|\/testing\/|\.(web|test)\.[jt]sx?$/;
+
+const DEVELOPMENT_ONLY = /device-?check/i;
+const PACKAGE_NAME = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
 // Compiling catches syntax and regular expressions that a browser takes and a phone doesn't.
 const HAS_HERMES_COMPILER =
@@ -29,6 +33,14 @@ function sourcesIn(folder: string): string[] {
 		);
 }
 
+function unlicensedIn(sources: string[]): string[] {
+	const packages = new Set(
+		sources.flatMap((source) => PACKAGE_NAME.exec(source)?.[1] ?? []),
+	);
+	for (const { name } of works) packages.delete(name);
+	return [...packages];
+}
+
 export function checkBundles(output: string): void {
 	runExpo([
 		"export",
@@ -47,10 +59,18 @@ export function checkBundles(output: string): void {
 			),
 			`The ${platform} bundle lacks the ML Kit adapter`,
 		);
-		assert.deepEqual(
-			sources.filter(isStray),
-			[],
-			`The ${platform} bundle holds browser or test code: ${sources.filter(isStray).join(", ")}`,
-		);
+		const unwanted = {
+			"browser or test code": sources.filter(isStray),
+			"the device check": sources.filter((source) =>
+				DEVELOPMENT_ONLY.test(source),
+			),
+			"packages that assets/licences.json lacks": unlicensedIn(sources),
+		};
+		for (const [what, found] of Object.entries(unwanted))
+			assert.deepEqual(
+				found,
+				[],
+				`The ${platform} bundle holds ${what}: ${found.join(", ")}`,
+			);
 	}
 }
