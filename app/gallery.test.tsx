@@ -2,6 +2,7 @@ import { fireEvent } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { logError } from "@/services/logger";
 import { DISK_FULL } from "@/test/fakes/faults";
+import { filesUnder, Paths } from "@/test/fakes/fileSystem";
 import {
 	launchImageLibraryAsync,
 	pickerResult,
@@ -51,3 +52,10 @@ test.each([
 		expect(shows("Gallery")).toBe(false);
 	},
 );
+
+test("the picked file lives as long as its draft", async () => {
+	await tap("Text", "Gallery");
+	expect(filesUnder(`${Paths.cache}/ImagePicker`)).toHaveLength(1);
+	await tap("Discard");
+	expect(filesUnder(Paths.cache)).toEqual([]);
+});

@@ -35,7 +35,7 @@ export function useRunningScan(
 		const leaving = new AbortController();
 		const { signal } = leaving;
 		let image: Picture | undefined;
-		let drafted: Picture | undefined;
+		let drafted = false;
 
 		async function attempt(): Promise<void> {
 			setState({ image });
@@ -50,8 +50,8 @@ export function useRunningScan(
 					onProgress,
 				});
 				if (signal.aborted) return;
-				openDraft({ kind: job.kind, source: job.source, image, result });
-				drafted = image;
+				openDraft({ ...job, original: job.image, image, result });
+				drafted = true;
 				finish();
 			} catch (error) {
 				if (signal.aborted) return;
@@ -67,8 +67,9 @@ export function useRunningScan(
 		return () => {
 			leaving.abort();
 			void running.then(() => {
-				for (const made of new Set([job.image, image]))
-					if (made && made !== drafted) temporaryImages.release(made.uri);
+				if (drafted) return;
+				temporaryImages.release(job.image.uri);
+				if (image) temporaryImages.release(image.uri);
 			});
 		};
 	}, [job]);
