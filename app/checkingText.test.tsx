@@ -33,8 +33,7 @@ const RECEIPT = textResultOf(
 	[line("Tota1 18.50", 40, [[0, 5]]), line("", 200), line("Key 7O0X-9", 360)],
 	{ width: 800, height: 600 },
 );
-const setSelection = jest.fn();
-TextInput.prototype.setSelection = setSelection;
+const { setSelection } = TextInput.prototype;
 
 const shown = () => screen.UNSAFE_getAllByType(PhotoLayer).at(-1).props;
 

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import Share from "react-native-share";
 import { clearScans, countScans, saveEdit } from "@/services/saved/repository";
 import { DISK_FULL, failSteps, heal } from "@/test/fakes/faults";
+import { shareNeverAnswers } from "@/test/fakes/share";
 import {
 	action,
 	copied,
@@ -90,7 +91,7 @@ test.each([0, 1500])(
 );
 
 test("a share that never settles leaves Share and Copy working", async () => {
-	Share.open.mockImplementationOnce(() => new Promise(() => {}));
+	shareNeverAnswers();
 	await scanFromGallery("Text");
 	await tap("Share");
 	await pass(3000);

@@ -55,6 +55,7 @@ test("a tapped block never gives text that was corrected or removed", async ({
 	await tapBlock(0);
 	await expect.poll(app.clipboard).toBe("Total 13.60");
 	await tapBlock(1);
+	await expect.poll(app.clipboard).toBe("[removed]");
 	await tapBlock(2);
 	await expect(app.words(/^Nothing copied/)).toBeVisible();
 	expect(await app.clipboard()).toBe("[removed]");

@@ -18,7 +18,7 @@ test("check 2: an edited word is saved and survives a reload", async ({
 	await page.reload();
 	await app.press("Saved");
 	await expect(app.rows()).toHaveCount(1);
-	await app.button(/^Text .* · /).click();
+	await app.rows().click();
 	await expect(app.field("Scanned text")).toHaveValue(edited);
 	await app.press("Revert to original");
 	await app.answer("Revert");

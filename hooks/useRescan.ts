@@ -129,6 +129,7 @@ export function useRescan(store: ScanStore, persist?: Persist): Rescanner {
 		const image = action === "rescan" ? shown : await draw(view);
 		const fresh = await Recognizer.run(scan.kind, image.uri, { signal });
 		if (signal.aborted) return;
+		setBusy(false);
 
 		// Read only now, since the person may have typed meanwhile.
 		const open = store.getState();

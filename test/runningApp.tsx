@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { AppState } from "react-native";
+import { AppState, TextInput } from "react-native";
 import { Root } from "@/app/Root";
 import { announceChange } from "@/services/saved/changes";
 import { useFeedback } from "@/stores/feedback";
@@ -18,6 +18,8 @@ AppState.addEventListener = (_, listener) => {
 	appStateListeners.add(listener);
 	return { remove: () => appStateListeners.delete(listener) };
 };
+
+TextInput.prototype.setSelection = jest.fn();
 
 beforeEach(() => {
 	recognizeAs();

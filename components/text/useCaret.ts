@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import type { TextInput, TextInputProps } from "react-native";
 import { createStore, type StoreApi } from "zustand";
 import { t } from "@/config/i18n";
@@ -9,7 +9,7 @@ import { type Place, passPlace, placesToCheck } from "@/domain/text/checks";
 import { system } from "@/services/system/system";
 import { notify } from "@/stores/feedback";
 import type { EditorProps } from "../scan/editing";
-import { selectRange } from "../ui/selectRange";
+import { selectRange, showStart } from "../ui/selectRange";
 
 /** A store of its own, so that a caret move draws only the photo again. */
 export type CaretStore = StoreApi<{ offset?: number; unreadCorners?: Quad }>;
@@ -29,6 +29,7 @@ export function useCaret({ result, edit, query }: EditorProps<"text">) {
 	const current = useRef<Place & { textLength: number }>(undefined);
 	const blurTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 	useEffect(() => () => clearTimeout(blurTimer.current), []);
+	useLayoutEffect(() => showStart(input.current), []);
 
 	function follow([start, end]: TextRange): void {
 		const place = current.current;

@@ -10,5 +10,10 @@ export function selectRange(
 	input?.setSelection(start, end);
 }
 
+/** Android opens a field scrolled to the end of its text, where it puts the caret. */
+export function showStart(input: TextInput | null): void {
+	input?.setSelection(0, 0);
+}
+
 /** Phones keep the caret in view when a field changes its size. */
 export function revealCaret(_input: TextInput | null): void {}

@@ -13,6 +13,10 @@ export function selectRange(
 	revealCaret(input);
 }
 
+export function showStart(input: TextInput | null): void {
+	elementOf(input)?.setSelectionRange(0, 0);
+}
+
 /** A text area neither scrolls to a selection made in code nor tells where it is, so a copy is measured. */
 export function revealCaret(input: TextInput | null): void {
 	const area = elementOf(input);
