@@ -2,7 +2,8 @@ import type { GraphModel } from "@tensorflow/tfjs-converter";
 import { type Tensor, tidy } from "@tensorflow/tfjs-core";
 import { modelInput, rgbChannels } from "../modelInput";
 import { type Photo, pointInPhoto, type Region, square } from "../photo";
-import { type Candidate, sigmoid, tiltBetween } from "./faceGeometry";
+import { sigmoid } from "../sigmoid";
+import { type Candidate, tiltBetween } from "./faceGeometry";
 
 // BlazeFace (full range) has one anchor in each cell of a grid. A cell's values are its score,
 // a box's centre and size, and six points that begin with the eyes, all in pixels of the input.

@@ -2,7 +2,8 @@ import type { GraphModel } from "@tensorflow/tfjs-converter";
 import { type Tensor, tidy } from "@tensorflow/tfjs-core";
 import { modelInput, rgbChannels } from "../modelInput";
 import { type Photo, square } from "../photo";
-import { distance, midpoint, sigmoid, tiltBetween } from "./faceGeometry";
+import { sigmoid } from "../sigmoid";
+import { distance, midpoint, tiltBetween } from "./faceGeometry";
 import { EYE_CORNERS, type EyeSide, type Landmark } from "./landmarks";
 
 const INPUT = square(64);

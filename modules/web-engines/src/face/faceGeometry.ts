@@ -4,10 +4,6 @@ import type { Point } from "@/domain/geometry";
 export type FaceSquare = { centre: Point; side: number; angle: number };
 export type Candidate = FaceSquare & { score: number };
 
-export function sigmoid(logit: number): number {
-	return 1 / (1 + Math.exp(-logit));
-}
-
 export function distance(a: Point, b: Point): number {
 	return Math.hypot(a.x - b.x, a.y - b.y);
 }
@@ -25,6 +21,7 @@ export function tiltBetween(from: Point, to: Point): number {
 export function isSameFace(a: FaceSquare, b: FaceSquare): boolean {
 	return distance(a.centre, b.centre) < 0.5 * Math.max(a.side, b.side);
 }
+
 /** Stricter than `isSameFace`, so that a large false candidate hides no small face within it. */
 export function isSameSquare(a: FaceSquare, b: FaceSquare): boolean {
 	const smaller = Math.min(a.side, b.side);

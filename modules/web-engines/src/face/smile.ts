@@ -1,7 +1,8 @@
 import * as tf from "@tensorflow/tfjs-core";
 import { type Channel, modelInput } from "../modelInput";
 import { type Photo, type RgbaImage, square } from "../photo";
-import { type FaceSquare, sigmoid } from "./faceGeometry";
+import { sigmoid } from "../sigmoid";
+import type { FaceSquare } from "./faceGeometry";
 
 // face-api.js's expression network, written out so that its library and the second copy of
 // TensorFlow inside it stay out of the worker.

@@ -1,19 +1,19 @@
 import type { NamedTensorMap } from "@tensorflow/tfjs-core";
 import type { LabelFinding } from "@/domain/findings";
 import type { Photo } from "../photo";
-import { confidenceOf } from "./confidence";
+import { decodeDetections } from "./detections";
 import { labelScores } from "./labelScores";
-import { scorePlaces } from "./nanoDet";
-import { looksLikePage, PAGE_LOOKALIKES } from "./paper";
+import { runNanoDet } from "./nanoDet";
+import { rankLabels } from "./rankLabels";
 import { viewsOf } from "./views";
 
 export function findLabels(
 	weights: NamedTensorMap,
 	photo: Photo,
 ): LabelFinding[] {
-	const views = viewsOf(photo);
-	const ruledOut = looksLikePage(views[0]) ? PAGE_LOOKALIKES : [];
-	return labelScores(views.map((view) => scorePlaces(weights, view)))
-		.filter(({ name }) => !ruledOut.includes(name))
-		.map(({ name, score }) => ({ name, confidence: confidenceOf(score) }));
+	const views = viewsOf(photo).map(({ side, image }) => ({
+		side,
+		detections: decodeDetections(runNanoDet(weights, image), image),
+	}));
+	return rankLabels(labelScores(views));
 }

@@ -1,13 +1,9 @@
 import * as tf from "@tensorflow/tfjs-core";
 import { type Channel, modelInput } from "../modelInput";
 import type { RgbaImage } from "../photo";
-import { THINGS } from "./things";
 
 // NanoDet-g, written out layer by layer. The published graph takes only 416 x 416 and transposes
 // around every layer; this gives the same scores in far less time, for an image of any shape.
-
-/** A view's width and height must be multiples of this. */
-export const COARSEST_STRIDE = 32;
 
 const BGR: Channel[] = [
 	{ byte: 2, mean: 103.53, std: 57.375 },
@@ -36,8 +32,8 @@ function addResized(target: tf.Tensor4D, source: tf.Tensor4D): tf.Tensor4D {
 	);
 }
 
-/** For one place in the view after another, a score from 0 to 1 for each of `THINGS`. */
-export function scorePlaces(
+/** Each anchor's class logits and box distributions, from the finest grid to the coarsest. */
+export function runNanoDet(
 	weights: tf.NamedTensorMap,
 	view: RgbaImage,
 ): Float32Array {
@@ -87,8 +83,6 @@ export function scorePlaces(
 			const head = convolve(convolve(x));
 			return tf.reshape(head, [-1, head.shape[3]]);
 		});
-		// The channels after the things describe boxes, which labels don't have.
-		const logits = tf.slice(tf.concat(cells), [0, 0], [-1, THINGS.length]);
-		return tf.sigmoid(logits).dataSync<"float32">();
+		return tf.concat(cells).dataSync<"float32">();
 	});
 }
