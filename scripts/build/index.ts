@@ -1,5 +1,6 @@
 import { cp, mkdtemp, rm } from "node:fs/promises";
 import path from "node:path";
+import { writeLicenceFile } from "../licences/textFile";
 import { expo } from "./expo";
 import { writeIcons } from "./icons";
 import { writeServiceWorker } from "./serviceWorker";
@@ -24,6 +25,7 @@ async function buildApp(outDir: string): Promise<void> {
 		await remove(path.join(outDir, folder));
 	await Promise.all([writePage(outDir), writeWorkers(outDir)]);
 	await writeIcons(outDir);
+	await writeLicenceFile(outDir);
 	await writeServiceWorker(outDir);
 	console.log(`The browser app is in ${outDir}`);
 }
