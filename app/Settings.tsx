@@ -19,7 +19,7 @@ import { logError } from "@/services/logger";
 import { clearScans, countScans } from "@/services/saved/repository";
 import { ask, notify } from "@/stores/feedback";
 import { changeSettings, useSettings } from "@/stores/settings";
-import { exportAndTell, importAndTell } from "@/stores/transfer";
+import { exportAndTell, importAndTell, useTransfer } from "@/stores/transfer";
 
 function change(...[settings]: Parameters<typeof changeSettings>): void {
 	try {
@@ -94,6 +94,7 @@ function YourScans() {
 		await importAndTell();
 		setImporting(false);
 	});
+	const dialogShown = useTransfer(({ running }) => running !== null);
 	const clear = useOnce(clearAll);
 	return (
 		<SettingsSection title={t("settings.yourScans")}>
@@ -111,7 +112,7 @@ function YourScans() {
 				icon={Download}
 				label={t("transfer.import")}
 				help={t("settings.importHelp")}
-				busy={importing}
+				busy={importing && !dialogShown}
 				onPress={startImport}
 			/>
 			<SettingsAction

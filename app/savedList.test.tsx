@@ -1,10 +1,16 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import {
+	act,
+	fireEvent,
+	renderHook,
+	screen,
+} from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import Share from "react-native-share";
 import { labelResultOf } from "@/domain/labels";
 import { withResult } from "@/domain/openScan";
 import { SUMMARY_VERSION } from "@/domain/summaries";
-import { countScans, saveDraft } from "@/services/saved/repository";
+import { useLabelSuggestions } from "@/hooks/useLabelSuggestions";
+import { countScans, deleteScan, saveDraft } from "@/services/saved/repository";
 import { valuesIn } from "@/test/fakes/mmkv";
 import {
 	action,
@@ -143,6 +149,19 @@ test("a code is found by the name that the screen gives its format, within the c
 		["Cereal"],
 		["EAN-13"],
 	]);
+});
+
+test("suggestions come from other scans, for as long as one has the name", async () => {
+	const park = await savedLabels("Park", "Dog", "Grass");
+	const open = await savedLabels("Sofa", "Cat");
+	const { result } = renderHook(() =>
+		useLabelSuggestions("", ["grass"], open.id),
+	);
+	await pass();
+	expect(result.current).toEqual(["Dog"]);
+	await act(() => deleteScan(park.id));
+	await pass();
+	expect(result.current).toEqual([]);
 });
 
 test("label chips narrow to the scans that have them all, until another kind is chosen", async () => {

@@ -3,8 +3,6 @@ import { fold } from "./typedInput";
 
 const MOST_SUGGESTIONS = 8;
 
-export { rankNames };
-
 /** The names that the person added or renamed come before those that were only recognized. */
 export function rankOwnFirst(
 	scans: { labels: string[]; ownLabels: string[] }[],

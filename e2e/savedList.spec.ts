@@ -13,7 +13,10 @@ async function scrollTo(page, target) {
 }
 
 test.beforeEach(async ({ app, page }) => {
-	const scans = Array.from({ length: 60 }, (_, serial) => everydayScan(serial));
+	const scans = Array.from({ length: 60 }, (_, serial) => ({
+		...everydayScan(serial),
+		version: 1,
+	}));
 	scans[20].title = "Zebra";
 	await seed(page, scans);
 	await app.press("Saved");

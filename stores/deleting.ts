@@ -6,15 +6,6 @@ import { ask, notify } from "@/stores/feedback";
 
 type ScanToDelete = { title: string; imagePath: string | null };
 
-export function agreeToDelete(title: string): Promise<boolean> {
-	return ask({
-		title: t("list.deleteTitle", { count: 1 }),
-		body: t("list.deleteBody", { title }),
-		yes: t("action.delete"),
-		destructive: true,
-	});
-}
-
 function whatGoes(scans: ScanToDelete[]): string {
 	const images = scans.filter(({ imagePath }) => imagePath).length;
 	if (scans.length > 1) return t("list.deleteSeveral", { count: images });

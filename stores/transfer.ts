@@ -32,7 +32,7 @@ export const useTransfer = create<{
 	report: Report | null;
 }>(() => ({ running: null, report: null }));
 
-const PROGRESS_EVERY_MS = 100;
+const PROGRESS_EVERY_MS = 250;
 
 function showReport(report: Report | null): void {
 	useTransfer.setState({ running: null, report });

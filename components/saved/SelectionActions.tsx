@@ -30,6 +30,7 @@ export function SelectionActions({
 				icon={Share2}
 				label={t("action.share")}
 				disabled={noText}
+				actsOnce
 				onPress={() => shareSeveral(ids)}
 			/>
 			<BarAction

@@ -1,5 +1,4 @@
 import { usePreventRemove } from "@react-navigation/native";
-import Info from "lucide-react-native/icons/info";
 import { StyleSheet, View } from "react-native";
 import { t } from "@/config/i18n";
 import { accents, palette, space } from "@/constants/theme";
@@ -11,7 +10,7 @@ import {
 import type { ReportLine } from "@/stores/transferReports";
 import { AlertText, AppText } from "../ui/AppText";
 import { Pill } from "../ui/buttons";
-import { CircleAlert, CircleCheck } from "../ui/icons";
+import { CircleAlert, CircleCheck, Info } from "../ui/icons";
 import { layout } from "../ui/layout";
 import { Dialog } from "../ui/Panel";
 
