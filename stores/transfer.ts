@@ -81,7 +81,7 @@ async function withProgress<Outcome>(
 }
 
 async function handOver(exported: Exported): Promise<boolean> {
-	// First, since some of Android's receivers never answer.
+	// The dialog stays up, since iOS would close the share sheet along with it.
 	showReport(exportReport(exported));
 	try {
 		if (await exported.file.handOver()) return true;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
-import { accents, palette } from "@/constants/theme";
+import { accents } from "@/constants/theme";
 import { matchesIn, type Term } from "@/domain/search";
 
 /** The content of a text element, with the search's matches marked. */
@@ -21,8 +21,8 @@ export function MarkedText({ text, terms }: { text: string; terms: Term[] }) {
 
 const styles = StyleSheet.create({
 	match: {
-		color: palette.ground,
-		backgroundColor: accents.face,
+		color: accents.face,
+		backgroundColor: `${accents.face}33`,
 		borderRadius: 3,
 	},
 });

@@ -1,9 +1,9 @@
 import { randomUUID } from "expo-crypto";
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
-import Share from "react-native-share";
 import { bestEffort } from "../bestEffort";
 import { SHARE_FOLDER, temporaryImages } from "../images/temporaryImages";
+import { systemShare } from "../sharing/systemShare";
 import type { ArchiveFiles } from "./types";
 
 /** Android shares files from the cache only. The folder is emptied at the next launch. */
@@ -21,14 +21,7 @@ export const archiveFiles: ArchiveFiles = {
 		return {
 			write: async (bytes) => handle.writeBytes(bytes),
 			close: async () => handle.close(),
-			async handOver() {
-				const { success } = await Share.open({
-					url: file.uri,
-					type: "application/zip",
-					failOnCancel: false,
-				});
-				return success;
-			},
+			handOver: () => systemShare({ url: file.uri, type: "application/zip" }),
 			async discard() {
 				await bestEffort(() => handle.close());
 				temporaryImages.release(file.uri);
