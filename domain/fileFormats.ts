@@ -1,7 +1,8 @@
 /** The formats that some platforms can't decode, by how their files start. */
 const SIGNATURES = [
 	["tiff", /^(II[*+]\0|MM\0[*+])/],
-	["heic", /^.{4}ftyp(hei[cxms]|hev[cxms]|mif1|msf1)/s],
+	// AVIF has the same container, and lists none of these brands.
+	["heic", /^.{4}ftyp(.{4}){0,8}he[iv][cxms]/s],
 	// Readers accept other bytes before a PDF's header.
 	["pdf", /%PDF-/],
 ] as const;

@@ -5,6 +5,8 @@ export type GroundEstimator = {
 	ground(): number | null;
 };
 
+/** Few enough that an opaque photo costs next to nothing. */
+export const OPACITY_SAMPLE_PIXELS = 64 * 64;
 /** Small print still has corners in a copy of this many pixels. */
 export const GROUND_SAMPLE_PIXELS = 512 * 512;
 

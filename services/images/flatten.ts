@@ -1,7 +1,11 @@
 import { File, FileMode } from "expo-file-system";
 import { type ImageRef, SaveFormat } from "expo-image-manipulator";
 import type { Size } from "@/domain/geometry";
-import { GROUND_SAMPLE_PIXELS, groundEstimator } from "@/domain/ground";
+import {
+	GROUND_SAMPLE_PIXELS,
+	groundEstimator,
+	OPACITY_SAMPLE_PIXELS,
+} from "@/domain/ground";
 import { longSideWithin, type Picture } from "@/domain/images";
 import { bitmapHeader, bitmapRow } from "./bitmapFile";
 import { saveRedrawn, withBitmap } from "./manipulator";
@@ -9,9 +13,6 @@ import { readPngRows } from "./pngRows";
 import { temporaryImages } from "./temporaryImages";
 
 // On phones the manipulator can neither flatten nor pad, and gives JavaScript pixels only as a file.
-
-/** Few enough that an opaque photo costs next to nothing. */
-const OPACITY_SAMPLE_PIXELS = 64 * 64;
 
 async function withPng<Result>(
 	bitmap: ImageRef,

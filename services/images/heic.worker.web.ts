@@ -6,9 +6,10 @@ import type { Size } from "@/domain/geometry";
 
 async function open(file: Blob) {
 	const { HeifDecoder } = createLibheif();
-	const [image] = new HeifDecoder().decode(
+	const images = new HeifDecoder().decode(
 		new Uint8Array(await file.arrayBuffer()),
 	);
+	const image = images.find((each) => each.is_primary());
 	if (!image) throw new Error("The HEIC file holds no image");
 	return { image, width: image.get_width(), height: image.get_height() };
 }

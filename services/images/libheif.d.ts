@@ -1,5 +1,6 @@
 declare module "libheif-js/libheif-wasm/libheif-bundle.mjs" {
 	type HeifImage = {
+		is_primary(): boolean;
 		get_width(): number;
 		get_height(): number;
 		display(into: ImageData, done: (decoded: ImageData | null) => void): void;

@@ -5,8 +5,8 @@ import {
 	SaveFormat,
 	type SaveOptions,
 } from "expo-image-manipulator";
-import { shrunkTo } from "@/domain/images";
-import { JPEG_QUALITY, type Redrawing } from "./types";
+import { type Redrawing, shrunkTo } from "@/domain/images";
+import { JPEG_QUALITY } from "./types";
 
 export type Drawable = Parameters<typeof ImageManipulator.manipulate>[0];
 

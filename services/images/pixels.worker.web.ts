@@ -1,6 +1,10 @@
 import { expose, transfer } from "comlink";
 import { type Size, turnedSize } from "@/domain/geometry";
-import { GROUND_SAMPLE_PIXELS, groundEstimator } from "@/domain/ground";
+import {
+	GROUND_SAMPLE_PIXELS,
+	groundEstimator,
+	OPACITY_SAMPLE_PIXELS,
+} from "@/domain/ground";
 import {
 	type ImageView,
 	longSideWithin,
@@ -49,9 +53,9 @@ function draw(
 	return context;
 }
 
-function groundFor(image: OffscreenCanvas): number | null {
+function sampleGround(image: OffscreenCanvas, pixels: number): number | null {
 	const sample = draw(image, {
-		longSide: longSideWithin(image, GROUND_SAMPLE_PIXELS),
+		longSide: longSideWithin(image, pixels),
 	});
 	const { width, height } = sample.canvas;
 	const { data } = sample.getImageData(0, 0, width, height);
@@ -62,8 +66,9 @@ function groundFor(image: OffscreenCanvas): number | null {
 }
 
 function fillBehind(context: OffscreenCanvasRenderingContext2D): void {
-	const ground = groundFor(context.canvas);
-	if (ground === null) return;
+	const rough = sampleGround(context.canvas, OPACITY_SAMPLE_PIXELS);
+	if (rough === null) return;
+	const ground = sampleGround(context.canvas, GROUND_SAMPLE_PIXELS) ?? rough;
 	context.globalCompositeOperation = "destination-over";
 	context.fillStyle = `rgb(${ground} ${ground} ${ground})`;
 	context.fillRect(0, 0, context.canvas.width, context.canvas.height);

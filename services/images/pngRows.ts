@@ -5,7 +5,7 @@ import { Unzlib } from "fflate";
 const SIGNATURE_BYTES = 8;
 /** Deflate expands at most 1,032 times, which bounds the work of one push. */
 const PUSH_BYTES = 256;
-const WORK_SLICE_MS = 16;
+const WORK_SLICE_MS = 30;
 
 /** For each PNG colour type, the samples that hold red, green, blue and alpha. */
 const CHANNELS: Record<number, number[] | undefined> = {
