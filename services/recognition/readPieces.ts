@@ -1,8 +1,7 @@
 import type { Box } from "@/domain/geometry";
-import type { Picture } from "@/domain/images";
+import type { Picture, Redrawing } from "@/domain/images";
 import { pixels } from "../images/pixels";
 import { temporaryImages } from "../images/temporaryImages";
-import type { Redrawing } from "../images/types";
 import type { EngineOptions } from "./engine";
 
 export type Progress = { piece: number; pieces: number };
