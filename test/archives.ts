@@ -1,4 +1,3 @@
-import { readFileSync } from "node:fs";
 import { getDocumentAsync } from "expo-document-picker";
 import { archiveFiles } from "@/services/archive/archiveFiles";
 import { exportScans } from "@/services/archive/exportScans";
@@ -8,19 +7,6 @@ import { contentOf, Paths, putFile, resetFiles } from "./fakes/fileSystem";
 import { resetMmkv } from "./fakes/mmkv";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-
-// Hermes has Expo's streams in place of Node's, and none that compress.
-for (const name of [
-	"Readable",
-	"Writable",
-	"Transform",
-	"Compression",
-	"Decompression",
-])
-	delete globalThis[`${name}Stream`];
-new Function(
-	readFileSync(require.resolve("expo/virtual/streams.js"), "utf8"),
-)();
 
 export const NO_OUTCOMES = {
 	added: 0,

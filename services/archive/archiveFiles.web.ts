@@ -1,22 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { addressOf } from "../images/temporaryImages.web";
 import { createDownload } from "./downloads.web";
-import type { ArchiveFiles, IncomingFile } from "./types";
-
-const READ_AHEAD_BYTES = 2 ** 20;
-
-/** Each read is a round trip to another process, and the next one nearly always follows on. */
-function readingAhead(file: Blob): IncomingFile["read"] {
-	let held = { start: 0, bytes: new Uint8Array() };
-	return async (offset, length) => {
-		const end = offset + length;
-		if (offset < held.start || end > held.start + held.bytes.length) {
-			const part = file.slice(offset, end + READ_AHEAD_BYTES);
-			held = { start: offset, bytes: new Uint8Array(await part.arrayBuffer()) };
-		}
-		return held.bytes.slice(offset - held.start, end - held.start);
-	};
-}
+import type { ArchiveFiles } from "./types";
 
 export const archiveFiles: ArchiveFiles = {
 	create: createDownload,
@@ -26,7 +11,8 @@ export const archiveFiles: ArchiveFiles = {
 		if (!file) return null;
 		return {
 			size: file.size,
-			read: readingAhead(file),
+			read: async (offset, length) =>
+				new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
 			close: () => URL.revokeObjectURL(uri),
 		};
 	},

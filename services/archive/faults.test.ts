@@ -1,3 +1,4 @@
+import { unzipSync, zipSync } from "fflate";
 import { reasonOf } from "@/domain/failure";
 import {
 	exportedZip,
@@ -64,7 +65,11 @@ test.each([
 
 test("a file that can't be read at any one point says so, and leaves whole scans", async () => {
 	const scans = [await savedScan(), await savedScan("label")];
-	const zip = await exportedZip();
+	// Filler parts the entries, so that each takes a read of its own.
+	const spread = Object.entries(unzipSync(await exportedZip())).flatMap(
+		(entry, at) => [entry, [`filler-${at}`, new Uint8Array(6e5)]],
+	);
+	const zip = zipSync(Object.fromEntries(spread), { level: 0 });
 	let failing = 0;
 	for (; ; failing++) {
 		switchToNewDevice();

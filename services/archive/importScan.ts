@@ -13,14 +13,14 @@ import { writeScan } from "../saved/repository";
 import { drawThumbnail } from "../saved/scanImages";
 import { readScan } from "../saved/scanIndex";
 import { archiveFiles } from "./archiveFiles";
-import type { ZipEntry } from "./zipReader";
 
 export type ImportOutcome = "added" | "keptBoth" | "skipped" | RecordProblem;
 
-async function scanIn(record: ZipEntry): Promise<Scan | RecordProblem> {
-	const bytes = await record.read();
-	if (!bytes) return "damaged";
-	const json = strFromU8(bytes);
+/** Gives null if the image is missing or damaged. */
+type ReadImage = () => Promise<Uint8Array<ArrayBuffer> | null>;
+
+function scanIn(record: Uint8Array): Scan | RecordProblem {
+	const json = strFromU8(record);
 	const parsed = parseJson(json) as { id?: unknown } | null | undefined;
 	return readRecord(String(parsed?.id), json);
 }
@@ -55,8 +55,11 @@ async function thumbnailOf(uri: string, bytes: number): Promise<string | null> {
 	}
 }
 
-async function writeWithImage(scan: Scan, image?: ZipEntry): Promise<boolean> {
-	const jpeg = await image?.read();
+async function writeWithImage(
+	scan: Scan,
+	readImage: ReadImage,
+): Promise<boolean> {
+	const jpeg = await readImage();
 	if (!jpeg) return false;
 	const uri = archiveFiles.temporaryImage(jpeg);
 	try {
@@ -71,16 +74,17 @@ async function writeWithImage(scan: Scan, image?: ZipEntry): Promise<boolean> {
 
 /** Stores the scan whole or not at all, and never over another. Throws if the storage or the file fails. */
 export async function importScan(
-	record: ZipEntry,
-	image?: ZipEntry,
+	record: Uint8Array | null,
+	readImage: ReadImage,
 ): Promise<ImportOutcome> {
-	const scan = await scanIn(record);
+	const scan = record ? scanIn(record) : "damaged";
 	if (typeof scan === "string") return scan;
 	return crossTab.withLock(async () => {
 		const id = await freeIdFor(scan);
 		if (!id) return "skipped";
 		if (!scan.imagePath) await writeScan({ ...scan, id }, null);
-		else if (!(await writeWithImage({ ...scan, id }, image))) return "damaged";
+		else if (!(await writeWithImage({ ...scan, id }, readImage)))
+			return "damaged";
 		return id === scan.id ? "added" : "keptBoth";
 	});
 }

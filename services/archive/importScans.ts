@@ -8,7 +8,8 @@ import {
 import { logError } from "../logger";
 import { type ImportOutcome, importScan } from "./importScan";
 import type { IncomingFile, TransferOptions } from "./types";
-import { forEachEntry, type ZipEntry } from "./zipReader";
+import { forEachEntry, type ZipEntry } from "./zipDirectory";
+import { buffered, readEntry } from "./zipReader";
 
 export type Imported = {
 	counts: Record<ImportOutcome, number>;
@@ -18,61 +19,63 @@ export type Imported = {
 	error?: unknown;
 };
 
-/** Goes through the zip's directory alone, so that a wrong file is refused before anything is stored. */
+/** Finds each scan's entries by their stem, so that a wrong file is refused before anything is stored. */
 async function survey(file: IncomingFile, signal: AbortSignal) {
-	const stems = { record: new Set<string>(), image: new Set<string>() };
-	let hasManifest = false;
+	const records = new Map<string, ZipEntry>();
+	const images = new Map<string, ZipEntry>();
+	const manifests: ZipEntry[] = [];
 	let tooLarge = false;
 	let unpacked = 0;
-	await forEachEntry(file, signal, async ({ name, size, encrypted, read }) => {
-		const { role, stem } = roleOf(name);
+	await forEachEntry(file, signal, (entry) => {
+		const { role, stem } = roleOf(entry.name);
 		if (role === "unsafe") throw new ArchiveError("unsafeName");
-		if (encrypted && role !== "other") throw new ArchiveError("encrypted");
-		unpacked += size;
-		tooLarge ||= isPastLimit(role, { entry: size, unpacked, zip: file.size });
-		if (stem !== undefined) stems[role].add(stem);
-		if (role !== "manifest") return;
-		hasManifest = true;
-		const manifest = tooLarge ? null : await read();
-		if (manifest && isNewerManifest(strFromU8(manifest)))
-			throw new ArchiveError("newer");
+		if (entry.encrypted && role !== "other")
+			throw new ArchiveError("encrypted");
+		unpacked += entry.size;
+		tooLarge ||= isPastLimit(role, {
+			entry: entry.size,
+			unpacked,
+			zip: file.size,
+		});
+		if (role === "manifest") manifests.push(entry);
+		if (role === "record") records.set(stem, entry);
+		if (role === "image") images.set(stem, entry);
 	});
 	if (signal.aborted) return null;
-	if (!hasManifest && stems.record.size === 0)
+	if (manifests.length + records.size === 0)
 		throw new ArchiveError("notAnExport");
 	if (tooLarge) throw new ArchiveError("tooLarge");
-	return stems;
+	for (const entry of manifests) {
+		const manifest = await readEntry(file, entry);
+		if (manifest && isNewerManifest(strFromU8(manifest)))
+			throw new ArchiveError("newer");
+	}
+	return { records, images };
 }
 
 /** Throws an ArchiveError, having stored nothing, if the file is refused. Null if cancelled before the first scan. */
 export async function importScans(
-	file: IncomingFile,
+	picked: IncomingFile,
 	{ signal, onProgress }: TransferOptions,
 ): Promise<Imported | null> {
-	const stems = await survey(file, signal);
-	if (!stems) return null;
-	const { record: remaining, image: withImage } = stems;
-	const total = remaining.size;
+	const file = buffered(picked);
+	const entries = await survey(file, signal);
+	if (!entries) return null;
+	const total = entries.records.size;
 	const counts = { added: 0, keptBoth: 0, skipped: 0, damaged: 0, newer: 0 };
-	// A zip made by another program may list a scan's files far apart.
-	const unpaired = new Map<string, { record?: ZipEntry; image?: ZipEntry }>();
-	onProgress({ done: 0, total });
+	let done = 0;
 	try {
-		await forEachEntry(file, signal, async (entry) => {
-			const { role, stem } = roleOf(entry.name);
-			if (stem === undefined || !remaining.has(stem)) return;
-			const pair = unpaired.get(stem) ?? {};
-			pair[role] = entry;
-			unpaired.set(stem, pair);
-			if (!pair.record || (withImage.has(stem) && !pair.image)) return;
-			unpaired.delete(stem);
-			counts[await importScan(pair.record, pair.image)]++;
-			remaining.delete(stem);
-			onProgress({ done: total - remaining.size, total });
-		});
-		return { counts, remaining: remaining.size };
+		for (const [stem, record] of entries.records) {
+			onProgress({ done, total });
+			if (signal.aborted) break;
+			const image = entries.images.get(stem);
+			const readImage = async () => (image ? readEntry(file, image) : null);
+			counts[await importScan(await readEntry(file, record), readImage)]++;
+			done++;
+		}
+		return { counts, remaining: total - done };
 	} catch (error) {
 		logError("An import stopped part way", error);
-		return { counts, remaining: remaining.size, error };
+		return { counts, remaining: total - done, error };
 	}
 }

@@ -10,6 +10,7 @@ export type OutgoingFile = {
 /** A picked file, of which only the bytes asked for are in memory. */
 export type IncomingFile = {
 	size: number;
+	/** Gives fewer bytes at the end of the file. */
 	read(offset: number, length: number): Promise<Uint8Array>;
 	close(): void;
 };

@@ -1,85 +1,66 @@
+import { Inflate, ZipPassThrough } from "fflate";
 import { ArchiveError } from "@/domain/archive";
 import { logError } from "../logger";
 import { timeSlicer } from "../system/timeSlice";
 import type { IncomingFile } from "./types";
-import { loadZipLibrary } from "./zipLibrary";
+import { dataOffsetOf, type ZipEntry } from "./zipDirectory";
 
-/** Small enough that a phone inflates it within a frame or two. */
-const CHUNK_BYTES = 64 * 1024;
+/** Small enough that a phone inflates it within a frame. */
+const CHUNK_BYTES = 32 * 1024;
+const READ_AHEAD_BYTES = 512 * 1024;
+const STORED = 0;
 
-export type ZipEntry = {
-	name: string;
-	/** Unpacked. No more than this is ever read. */
-	size: number;
-	encrypted: boolean;
-	/** Null if it is damaged. */
-	read(): Promise<Uint8Array<ArrayBuffer> | null>;
-};
-
-async function readPart(file: IncomingFile, offset: number, length: number) {
-	// A damaged zip may point outside itself.
-	if (offset < 0 || offset >= file.size) return new Uint8Array();
-	try {
-		return await file.read(offset, Math.min(length, file.size - offset));
-	} catch (cause) {
-		throw new ArchiveError("unreadableFile", { cause });
-	}
-}
-
-async function whyUnlisted(file: IncomingFile, cause: unknown) {
-	if (cause instanceof ArchiveError) return cause;
-	const start = String.fromCharCode(...(await readPart(file, 0, 4)));
-	const isZip = start === "PK\x03\x04";
-	return new ArchiveError(isZip ? "cutShort" : "notAnExport", { cause });
-}
-
-/**
- * Visits the files in a zip's central directory, keeping none. zip.js reads them because fflate
- * can neither seek nor verify a checksum.
- */
-export async function forEachEntry(
-	file: IncomingFile,
-	signal: AbortSignal,
-	visit: (entry: ZipEntry) => Promise<void>,
-): Promise<void> {
-	const zip = await loadZipLibrary();
-	zip.configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
+/** The file with reads that free the screen, and look ahead: in a browser each is a round trip to another process. */
+export function buffered(file: IncomingFile): IncomingFile {
 	const yieldIfDue = timeSlicer();
-	const source = Object.assign(new zip.Reader(file), {
-		size: file.size,
-		async readUint8Array(offset: number, length: number) {
+	let start = 0;
+	let held: Uint8Array = new Uint8Array();
+	return {
+		...file,
+		async read(offset, length) {
 			await yieldIfDue();
-			return readPart(file, offset, length);
+			if (offset < start || offset + length > start + held.length) {
+				held = await file
+					.read(offset, length + READ_AHEAD_BYTES)
+					.catch((cause) => {
+						throw new ArchiveError("unreadableFile", { cause });
+					});
+				start = offset;
+			}
+			return held.subarray(offset - start, offset - start + length);
 		},
-	});
-	const entries = new zip.ZipReader(source, {
-		checkCrc32: true,
-		// Some writers' two headers for an entry disagree. The checksum decides.
-		checkLocalDirectory: false,
-		// The caller judges names, so that it can say what is wrong.
-		filenameValidation: "tolerant",
-	}).getEntriesGenerator();
+	};
+}
 
-	while (!signal.aborted) {
-		await yieldIfDue();
-		const { done, value: entry } = await entries.next().catch(async (error) => {
-			throw await whyUnlisted(file, error);
-		});
-		if (done) return;
-		if (entry.directory) continue;
-		await visit({
-			name: entry.filename,
-			size: entry.uncompressedSize,
-			encrypted: entry.encrypted,
-			async read() {
-				try {
-					return await entry.getData(new zip.Uint8ArrayWriter());
-				} catch (error) {
-					if (error instanceof ArchiveError) throw error;
-					logError("An entry of the archive is damaged", error);
-					return null;
-				}
-			},
-		});
+/** Null if the entry is damaged. It never unpacks past its stated size, which the caller has checked. */
+export async function readEntry(
+	file: IncomingFile,
+	entry: ZipEntry,
+): Promise<Uint8Array<ArrayBuffer> | null> {
+	const start = await dataOffsetOf(file, entry);
+	if (start === null) return null;
+	const bytes = new Uint8Array(entry.size);
+	// fflate offers its CRC-32 only through this class.
+	const checksum = new ZipPassThrough("");
+	checksum.ondata = () => {};
+	function take(chunk: Uint8Array): void {
+		// Throws if the chunk runs past the end.
+		bytes.set(chunk, checksum.size);
+		checksum.push(chunk);
 	}
+	const decoder = entry.method === STORED ? { push: take } : new Inflate(take);
+	for (let at = 0; at < entry.packedSize; at += CHUNK_BYTES) {
+		const left = entry.packedSize - at;
+		const chunk = await file.read(start + at, Math.min(left, CHUNK_BYTES));
+		try {
+			decoder.push(chunk, left <= CHUNK_BYTES);
+		} catch (error) {
+			logError("An entry of the archive is damaged", error);
+			return null;
+		}
+	}
+	checksum.push(new Uint8Array(), true);
+	const whole =
+		checksum.size === entry.size && checksum.crc >>> 0 === entry.crc;
+	return whole ? bytes : null;
 }

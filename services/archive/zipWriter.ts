@@ -13,10 +13,7 @@ export type ZipWriter = {
 	finish(): Promise<void>;
 };
 
-/**
- * Entries are stored uncompressed, since nearly all their bytes are JPEG. fflate writes them because
- * it keeps a fifth of what zip.js does for each entry until the end.
- */
+/** Entries are stored uncompressed, since nearly all their bytes are JPEG. */
 export function createZipWriter(file: Pick<OutgoingFile, "write">): ZipWriter {
 	const yieldIfDue = timeSlicer();
 	const unwritten: Uint8Array<ArrayBuffer>[] = [];
