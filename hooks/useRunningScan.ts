@@ -5,7 +5,7 @@ import type { ScanKind } from "@/domain/scan";
 import { prepareImage } from "@/services/images/prepareImage";
 import { temporaryImages } from "@/services/images/temporaryImages";
 import { logError } from "@/services/logger";
-import type { Progress } from "@/services/recognition/readLines";
+import type { Progress } from "@/services/recognition/readPieces";
 import { Recognizer } from "@/services/recognition/recognizer";
 import { openDraft } from "@/stores/draft";
 

@@ -8,8 +8,6 @@ import type { ScanKind } from "@/domain/scan";
 
 export const JPEG_QUALITY = 0.92;
 
-export type { Redrawing };
-
 /** Every image made here is a temporary JPEG, upright and free of metadata. */
 export type ImageProcessor = {
 	/** Applies EXIF and the view, shrinks, and puts a ground behind transparency. */

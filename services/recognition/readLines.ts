@@ -6,8 +6,6 @@ import type { EngineOptions } from "./engine";
 import { engines } from "./engines";
 import { type ReadOptions, readPieces, readRedrawn } from "./readPieces";
 
-export type { Progress } from "./readPieces";
-
 function readAnyWayUp(
 	image: Picture,
 	{ signal, live }: EngineOptions,
