@@ -55,6 +55,8 @@ export function PhotoPane({
 		(focus
 			? cameraOn(focus, viewport, textScale())
 			: wholeImage(image, viewport));
+	// A strip has no room for a column of controls, and a row would hide the print being followed.
+	const isStrip = viewport && viewport.height < 2.8 * TARGET;
 	const gesture = Gesture.Race(
 		Gesture.Pinch().runOnJS(true).withTestId("photo pinch").onStart(onEnlarge),
 		Gesture.Tap()
@@ -91,7 +93,7 @@ export function PhotoPane({
 					disabled={busy}
 					onPress={onEnlarge}
 				/>
-				{controls}
+				{!(isStrip && focus) && controls}
 			</View>
 			{busy && <Busy label={t("processing.busy")} />}
 		</View>

@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { t } from "@/config/i18n";
+import { textScale } from "@/constants/textSize";
 import { space } from "@/constants/theme";
 import { KIND_RULES } from "@/domain/kinds";
 import {
@@ -127,19 +128,20 @@ export function ScanView({
 		? t("result.refused", { field: refused.label })
 		: problem;
 
+	const action = (problem || !refused) && statusAction;
 	const statusLine = (onlyProblems = false) =>
 		(cause || (status && !onlyProblems)) && (
-			<View style={[layout.row, styles.status]}>
+			<View style={[layout.wrap, styles.status]}>
 				<AppText
 					size="small"
 					tone={cause ? "error" : "muted"}
 					role={problem ? "alert" : undefined}
-					centred={!statusAction}
-					style={layout.fill}
+					centred={!action}
+					style={{ flexGrow: 1, flexBasis: 100 * textScale() }}
 				>
 					{cause ? t("result.notSaved", { cause }) : status}
 				</AppText>
-				{(problem || !onlyProblems) && statusAction}
+				{(problem || !onlyProblems) && action}
 			</View>
 		);
 
@@ -220,5 +222,9 @@ export function ScanView({
 }
 
 const styles = StyleSheet.create({
-	status: { paddingHorizontal: space.l, paddingBottom: 4 },
+	status: {
+		justifyContent: "center",
+		paddingHorizontal: space.l,
+		paddingBottom: 4,
+	},
 });

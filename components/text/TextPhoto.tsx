@@ -30,8 +30,6 @@ type TextPhotoProps = Pick<
 	result: TextResult;
 	caret: CaretStore;
 	rescanner: Rescanner;
-	/** Only a few lines high, so that controls would hide the print being followed. */
-	isStrip: boolean;
 };
 
 /** A text scan's photo, which follows the caret and copies a tapped block. */
@@ -39,7 +37,6 @@ export function TextPhoto({
 	result,
 	caret,
 	rescanner,
-	isStrip,
 	...pane
 }: TextPhotoProps) {
 	const store = useScanStore();
@@ -83,22 +80,20 @@ export function TextPhoto({
 			busy={rescanner.busy}
 			onTap={copyBlock}
 			controls={
-				!(isStrip && focus) && (
-					<>
-						<FloatingAction
-							icon={Crop}
-							label={t("crop.title")}
-							disabled={rescanner.busy}
-							onPress={() => rescanner.start("crop")}
-						/>
-						<FloatingAction
-							icon={RotateCw}
-							label={t("rescan.rotate")}
-							disabled={rescanner.busy}
-							onPress={() => rescanner.start("rotate")}
-						/>
-					</>
-				)
+				<>
+					<FloatingAction
+						icon={Crop}
+						label={t("crop.title")}
+						disabled={rescanner.busy}
+						onPress={() => rescanner.start("crop")}
+					/>
+					<FloatingAction
+						icon={RotateCw}
+						label={t("rescan.rotate")}
+						disabled={rescanner.busy}
+						onPress={() => rescanner.start("rotate")}
+					/>
+				</>
 			}
 		>
 			{(scale) => {

@@ -92,7 +92,12 @@ function Workspace({
 	);
 	const photoStyle = sideways
 		? styles.photoBeside
-		: [styles.photo, isStrip && { maxHeight: Math.max(64, 0.22 * height) }];
+		: [
+				styles.photo,
+				isStrip
+					? { minHeight: 56, maxHeight: Math.max(64, 0.22 * height) }
+					: styles.fullPhoto,
+			];
 
 	return (
 		<Frame
@@ -106,7 +111,6 @@ function Workspace({
 					</View>
 				) : undefined
 			}
-			banner={status(isStrip || isCramped)}
 			bar={height >= NO_BAR_BELOW && frame.bar}
 			scrolls={false}
 		>
@@ -115,68 +119,70 @@ function Workspace({
 				bounces={false}
 				keyboardShouldPersistTaps="always"
 				style={[layout.fill, { marginBottom: Math.max(0, keyboard - bottom) }]}
-				contentContainerStyle={[styles.body, sideways && styles.sideBySide]}
+				contentContainerStyle={styles.grow}
 			>
-				{image && (
-					<TextPhoto
-						image={image}
-						result={result}
-						caret={caret}
-						rescanner={rescanner}
-						isStrip={isStrip || isCramped}
-						onEnlarge={unlessRefused(onEnlarge)}
-						style={photoStyle}
-					/>
-				)}
-				{!image && scan.imagePath && <MissingPhoto />}
-				<View style={[styles.editing, sideways && styles.editingBeside]}>
-					{image &&
-						!isStrip &&
-						!sideways &&
-						result.blocks.length > 0 &&
-						unread === 0 && (
-							<AppText size="small" tone="muted" centred>
-								{t("text.tapHint")}
+				{status(isStrip || isCramped)}
+				<View style={[styles.body, sideways && styles.sideBySide]}>
+					{image && (
+						<TextPhoto
+							image={image}
+							result={result}
+							caret={caret}
+							rescanner={rescanner}
+							onEnlarge={unlessRefused(onEnlarge)}
+							style={photoStyle}
+						/>
+					)}
+					{!image && scan.imagePath && <MissingPhoto />}
+					<View style={[styles.editing, sideways && styles.editingBeside]}>
+						{image &&
+							!isStrip &&
+							!sideways &&
+							result.blocks.length > 0 &&
+							unread === 0 && (
+								<AppText size="small" tone="muted" centred>
+									{t("text.tapHint")}
+								</AppText>
+							)}
+						{unread > 0 && !isCramped && !foundNothing && (
+							<AppText size="small" centred style={styles.unread}>
+								{t("text.unread", { count: unread })}
 							</AppText>
 						)}
-					{unread > 0 && !isCramped && !foundNothing && (
-						<AppText size="small" centred style={styles.unread}>
-							{t("text.unread", { count: unread })}
-						</AppText>
-					)}
-					{!isCramped && (
-						<View style={styles.tools}>
-							{textTools}
-							{tools}
-						</View>
-					)}
-					{foundNothing && !isCramped && (
-						<AlertText tone="muted">{t("empty.text")}</AlertText>
-					)}
-					<CheckedField
-						{...fieldProps}
-						ref={input}
-						label={t("text.field")}
-						placeholder={t("text.placeholder")}
-						multiline
-						autoCorrect={false}
-						spellCheck={false}
-						autoCapitalize="none"
-						// Android's landscape keyboard would otherwise replace the screen with its own editor.
-						disableFullscreenUI
-						value={result.fullText}
-						query={query}
-						read={(typed) =>
-							readWithin(typed, LENGTH_LIMITS.text, result.fullText)
-						}
-						onValue={(text) =>
-							edit((old) => editText(old, text, selectionStart()))
-						}
-						onDone={onLeave}
-						onLayout={() => revealCaret(input.current)}
-						frameStyle={styles.field}
-						style={styles.input}
-					/>
+						{!isCramped && (
+							<View style={styles.tools}>
+								{textTools}
+								{tools}
+							</View>
+						)}
+						{foundNothing && !isCramped && (
+							<AlertText tone="muted">{t("empty.text")}</AlertText>
+						)}
+						<CheckedField
+							{...fieldProps}
+							ref={input}
+							label={t("text.field")}
+							placeholder={t("text.placeholder")}
+							multiline
+							autoCorrect={false}
+							spellCheck={false}
+							autoCapitalize="none"
+							// Android's landscape keyboard would otherwise replace the screen with its own editor.
+							disableFullscreenUI
+							value={result.fullText}
+							query={query}
+							read={(typed) =>
+								readWithin(typed, LENGTH_LIMITS.text, result.fullText)
+							}
+							onValue={(text) =>
+								edit((old) => editText(old, text, selectionStart()))
+							}
+							onDone={onLeave}
+							onLayout={() => revealCaret(input.current)}
+							frameStyle={styles.grow}
+							style={styles.input}
+						/>
+					</View>
 				</View>
 			</ScrollView>
 		</Frame>
@@ -196,13 +202,15 @@ const styles = StyleSheet.create({
 		paddingBottom: space.s,
 	},
 	sideBySide: { flexDirection: "row", gap: space.s },
-	photo: { flexGrow: 1, minHeight: 56 },
+	photo: { flexGrow: 1 },
+	// High enough for its three controls.
+	fullPhoto: { minHeight: 136 },
 	photoBeside: { flex: 1 },
 	editing: { flexGrow: 1, gap: 4 },
 	editingBeside: { flex: 1 },
 	tools: { flexDirection: "row" },
 	unread: { color: palette.caution },
-	field: { flexGrow: 1 },
+	grow: { flexGrow: 1 },
 	// A fixed height to grow from, so that the text's length never sizes the field.
 	input: { ...EDITOR_FONT, height: 72, flexGrow: 1, paddingHorizontal: 12 },
 });

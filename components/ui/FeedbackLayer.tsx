@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/config/i18n";
+import { textScale } from "@/constants/textSize";
 import { palette, RADIUS, space } from "@/constants/theme";
 import { useFeedback } from "@/stores/feedback";
 import { AppText } from "./AppText";
@@ -25,7 +26,7 @@ export function FeedbackLayer() {
 				style={[
 					styles.noticePlace,
 					layout.untouchable,
-					{ bottom: bottom + ABOVE_BAR },
+					{ bottom: bottom + ABOVE_BAR * textScale() },
 				]}
 			>
 				<View role="status" style={layout.centre}>

@@ -10,6 +10,7 @@ import {
 	useSafeAreaInsets,
 } from "react-native-safe-area-context";
 import { t } from "@/config/i18n";
+import { textScale } from "@/constants/textSize";
 import { palette, space, TARGET } from "@/constants/theme";
 import { AppText } from "./AppText";
 import { RoundAction } from "./buttons";
@@ -23,7 +24,7 @@ type FrameProps = {
 	action?: ReactNode;
 	/** Takes the place of the title and action, where height is scarce. */
 	toolbar?: ReactNode;
-	/** Stays under the header while the rest scrolls. */
+	/** Stays under the header while the rest scrolls, unless large type needs the room. */
 	banner?: ReactNode;
 	/** Actions that stay above the keyboard. */
 	bar?: ReactNode;
@@ -44,6 +45,7 @@ export function Frame({
 	const navigation = useNavigation();
 	const { bottom } = useSafeAreaInsets();
 	const [barHeight, setBarHeight] = useState(0);
+	const largeType = textScale() >= 1.5;
 	useFocusEffect(raiseTapShield);
 	return (
 		<SafeAreaView style={layout.ground}>
@@ -60,9 +62,9 @@ export function Frame({
 							<>
 								<AppText
 									role="heading"
-									size={title.length > 14 ? "strong" : "title"}
+									size={title.length > 14 || largeType ? "strong" : "title"}
 									centred
-									numberOfLines={2}
+									numberOfLines={largeType ? 1 : 2}
 									style={layout.fill}
 								>
 									{title}
@@ -72,7 +74,7 @@ export function Frame({
 						)}
 					</View>
 				)}
-				{banner}
+				{!largeType && banner}
 				{scrolls ? (
 					<KeyboardAwareScrollView
 						style={layout.fill}
@@ -81,6 +83,7 @@ export function Frame({
 						keyboardShouldPersistTaps="handled"
 						contentContainerStyle={styles.content}
 					>
+						{largeType && banner}
 						{children}
 					</KeyboardAwareScrollView>
 				) : (
