@@ -1,6 +1,7 @@
 import Svg, { G, Path, Rect } from "react-native-svg";
 import { accents, palette } from "@/constants/theme";
 
+const SHEET = { x: 45, y: 30, width: 110, height: 140, rx: 12 };
 const CORNERS =
 	"M4 40V24A20 20 0 0 1 24 4H40M160 4H176A20 20 0 0 1 196 24V40M196 160V176A20 20 0 0 1 176 196H160M40 196H24A20 20 0 0 1 4 176V160";
 
@@ -10,24 +11,9 @@ export function ScannedPageDrawing({ size }: { size: number }) {
 		<Svg aria-hidden width={size} height={size} viewBox="0 0 200 200">
 			<G fill="none" strokeWidth={6} strokeLinecap="round">
 				<Path d={CORNERS} stroke={palette.text} strokeWidth={7} />
-				<Rect
-					x={45}
-					y={30}
-					width={110}
-					height={140}
-					rx={12}
-					fill={accents.text}
-					transform="rotate(7 100 100)"
-				/>
+				<Rect {...SHEET} fill={accents.text} transform="rotate(7 100 100)" />
 				<G transform="rotate(-4 100 100)">
-					<Rect
-						x={45}
-						y={30}
-						width={110}
-						height={140}
-						rx={12}
-						fill={palette.text}
-					/>
+					<Rect {...SHEET} fill={palette.text} />
 					<Rect
 						x={56}
 						y={94}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { palette } from "@/constants/theme";
 import type { ScanSummary } from "@/domain/summaries";
 import { temporaryImages } from "@/services/images/temporaryImages";
+import { logError } from "@/services/logger";
 import { imageFiles } from "@/services/saved/imageFiles";
 import { thumbnailName } from "@/services/saved/scanImages";
 import { KIND_VIEWS } from "../scan/kindViews";
@@ -20,7 +21,10 @@ function useThumbnailUri(scan: ScanSummary): string | null | undefined {
 		let wanted = true;
 		const opening = imageFiles
 			.open(thumbnailName(scan.imagePath))
-			.catch(() => null);
+			.catch((error) => {
+				logError("A thumbnail could not be opened", error);
+				return null;
+			});
 		void opening.then((uri) => wanted && setOpened({ scan, uri }));
 		return () => {
 			wanted = false;
