@@ -1,14 +1,16 @@
 // Prints how far the kernels' probabilities are from onnxruntime's on the published models.
 import { env, InferenceSession, Tensor } from "onnxruntime-web";
-import { type Grid, Network } from "../../src/inference/runtime";
+import { type HostTensor, Network } from "../../src/inference/runtime";
 import { detectText } from "../../src/text/network/detector";
-import { LINE_HEIGHT, scoreLine } from "../../src/text/network/reader";
+import { scoreLine } from "../../src/text/network/recognizer";
 import { compileKernels } from "./compileKernels";
 import { foldLayers } from "./foldLayers";
 import { greyInput } from "./greyInput";
 import { packLayers } from "./packLayers";
 import { publishedModel, sampleLine } from "./samples";
 
+/** The only line height that the recognizer's ONNX file takes. */
+const PUBLISHED_HEIGHT = 48;
 const WIDTH = 416;
 const PUBLISHED_CLASSES = 6625;
 
@@ -26,7 +28,7 @@ async function main(): Promise<void> {
 	async function largestGap(
 		model: "det" | "rec",
 		height: number,
-		forward: (network: Network, input: Grid) => number[],
+		forward: (network: Network, input: HostTensor) => number[],
 	) {
 		const file = await publishedModel(model);
 		const { interleaved, planes, dims } = greyInput(
@@ -50,12 +52,18 @@ async function main(): Promise<void> {
 	const detector = await largestGap("det", 64, (network, input) =>
 		[...detectText(network, input)].map((byte) => byte / 255),
 	);
-	const recognizer = await largestGap("rec", LINE_HEIGHT, (network, input) => {
-		const { values, width, channels } = scoreLine(network, input).logits;
-		return Array.from({ length: width }, (_, step) =>
-			softmax(values.subarray(step * channels).subarray(0, PUBLISHED_CLASSES)),
-		).flat();
-	});
+	const recognizer = await largestGap(
+		"rec",
+		PUBLISHED_HEIGHT,
+		(network, input) => {
+			const { values, width, channels } = scoreLine(network, input);
+			return Array.from({ length: width }, (_, step) =>
+				softmax(
+					values.subarray(step * channels).subarray(0, PUBLISHED_CLASSES),
+				),
+			).flat();
+		},
+	);
 	console.log(JSON.stringify({ detector, recognizer }));
 }
 

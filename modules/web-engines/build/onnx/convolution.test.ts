@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import fc from "fast-check";
 import { ACTIVATIONS } from "../../src/inference/model";
-import { type Grid, Network } from "../../src/inference/runtime";
+import { type HostTensor, Network } from "../../src/inference/runtime";
 import type { FloatLayer } from "./foldLayers";
 import { packLayers } from "./packLayers";
 
@@ -35,7 +35,7 @@ function activated(x: number, { activation, gain, shift }: FloatLayer): number {
 
 /** One output value, straight from the definition. */
 function convolve(
-	input: Grid,
+	input: HostTensor,
 	layer: FloatLayer,
 	outY: number,
 	outX: number,

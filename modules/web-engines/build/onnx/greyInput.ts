@@ -1,4 +1,4 @@
-import type { Grid } from "../../src/inference/runtime";
+import type { HostTensor } from "../../src/inference/runtime";
 
 /** One grey image as each runtime takes it: channels last for ours, and three planes for ONNX. */
 export function greyInput(grey: number[], width: number) {
@@ -6,7 +6,7 @@ export function greyInput(grey: number[], width: number) {
 	const values = Float32Array.from(
 		grey.flatMap((value) => [value, value, value, 0]),
 	);
-	const interleaved: Grid = { width, height, channels: 4, values };
+	const interleaved: HostTensor = { width, height, channels: 4, values };
 	return {
 		interleaved,
 		planes: Float32Array.from([grey, grey, grey].flat()),

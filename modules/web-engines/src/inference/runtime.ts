@@ -4,7 +4,7 @@ export type Shape = { height: number; width: number; channels: number };
 /** Floats in the kernels' memory, with the channels of one pixel side by side. */
 export type Tensor = Shape & { address: number };
 /** Floats in the same order, owned by JavaScript. */
-export type Grid = Shape & { values: Float32Array };
+export type HostTensor = Shape & { values: Float32Array };
 
 type KernelName =
 	| "allocate"
@@ -16,7 +16,7 @@ type KernelName =
 	| "pool"
 	| "gate"
 	| "addInto"
-	| "attend";
+	| "selfAttention";
 type Kernels = Record<KernelName, (...values: number[]) => number> & {
 	memory: WebAssembly.Memory;
 };
@@ -40,7 +40,7 @@ export class Network {
 	}
 
 	/** Runs `forward` from the first layer, and frees every tensor that it made. */
-	run<Result>(input: Grid, forward: (input: Tensor) => Result): Result {
+	run<Result>(input: HostTensor, forward: (input: Tensor) => Result): Result {
 		this.nextLayer = 0;
 		const tensor = this.create(input);
 		this.view(tensor).set(input.values);
@@ -56,7 +56,7 @@ export class Network {
 		return tensors;
 	}
 
-	read(tensor: Tensor): Grid {
+	read(tensor: Tensor): HostTensor {
 		const { height, width, channels } = tensor;
 		return { height, width, channels, values: this.view(tensor).slice() };
 	}
@@ -73,14 +73,14 @@ export class Network {
 	}
 
 	/** Squeeze and excitation, in place: the next two layers weigh each channel by the whole picture. */
-	excite(tensor: Tensor, base = 0): Tensor {
+	squeezeExcite(tensor: Tensor, base = 0): Tensor {
 		const { address, height, width, channels } = tensor;
-		const gates = this.apply(this.pool(tensor, height, width), 2);
+		const gates = this.apply(this.averagePool(tensor, height, width), 2);
 		this.kernels.gate(address, height * width, channels, gates.address, base);
 		return tensor;
 	}
 
-	pool(input: Tensor, windowY: number, windowX: number): Tensor {
+	averagePool(input: Tensor, windowY: number, windowX: number): Tensor {
 		const { address, channels } = input;
 		const height = Math.floor(input.height / windowY);
 		const width = Math.floor(input.width / windowX);
@@ -115,7 +115,7 @@ export class Network {
 	}
 
 	/** Joins the channels of all parts, at the size of the last. */
-	join(parts: Tensor[]): Tensor {
+	concat(parts: Tensor[]): Tensor {
 		const channels = parts.reduce((sum, part) => sum + part.channels, 0);
 		const joined = this.create({ ...parts[parts.length - 1], channels });
 		this.view(joined).fill(0);
@@ -127,19 +127,9 @@ export class Network {
 		return joined;
 	}
 
-	/** Each row as a tensor of its own, in the same memory. */
-	rows(input: Tensor): Tensor[] {
-		const bytes = input.width * input.channels * 4;
-		return Array.from({ length: input.height }, (_, row) => ({
-			...input,
-			height: 1,
-			address: input.address + row * bytes,
-		}));
-	}
-
-	attend(input: Tensor, heads: number): Tensor {
+	selfAttention(input: Tensor, heads: number): Tensor {
 		const output = this.create({ ...input, channels: input.channels / 3 });
-		this.kernels.attend(
+		this.kernels.selfAttention(
 			input.address,
 			input.width,
 			output.channels,

@@ -38,7 +38,6 @@ function bridgesOn(lines, { ink = 20, paper = () => 240 } = {}) {
 			length: end - start + 8,
 			height: HEIGHT,
 			angle: 0,
-			sag: 0,
 		};
 	});
 	return findBridges(strips, (line) =>

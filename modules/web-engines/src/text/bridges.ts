@@ -4,44 +4,54 @@ import { offsetIn, pointIn, type Strip } from "./strip";
 
 // The detector joins lines across a gutter of about a letter's height, as newspapers have, and the
 // columns are then read as one. Lengths here are in strip heights.
-const WORD_GAP = 0.18;
-const NARROWEST_GUTTER = 0.36;
-const NARROWEST_COLUMN = 5;
-/** A gap this much wider than the line's others is as good a sign of a gutter as a line's end. */
-const STANDS_OUT = 1.4;
-const FAINT_SIGN = 0.34;
-/** A typewriter's spaces are this wide, and line up by chance. */
-const TYPED_SPACE = 0.58;
-const SIGNS_EACH_SIDE = 3;
+const MIN_WORD_GAP = 0.18;
+const MIN_GUTTER_WIDTH = 0.36;
+const MIN_COLUMN_WIDTH = 5;
+/** A gap this many times the line's usual one is full evidence of a gutter, as a line's end is. */
+const WIDE_GAP_RATIO = 1.4;
+/** The evidence of a gap that is no wider than the line's others. */
+const WEAK_EVIDENCE = 0.34;
+/** Monospaced spaces are this wide and line up by chance, so they are no evidence. */
+const MONOSPACED_GAP = 0.58;
+const MIN_EVIDENCE_EACH_SIDE = 3;
 /** From a strip's end to the middle of a gutter beside it. */
-const OUTSET = 0.15;
-/** How far a gutter may move aside from one line to the next. */
-const SIDESTEP = { clear: 0.5, faint: 0.3 };
-const MOST_DROP = 3.2;
-/** Erased beyond a gap. More would clip a hyphen, which is too thin to count as ink. */
-const CORE_INSET = 0.14;
-const SPECK = 1.6;
-/** What a gap has beyond this is an indent or a ragged end, and the gutter may be anywhere in it. */
-const SNUG_PLACE = 1.15;
+const END_TO_GUTTER = 0.08;
+/** How far a gutter may move sideways from one line to the next. */
+const MAX_DRIFT = { strong: 0.5, weak: 0.3 };
+const MAX_ROW_DISTANCE = 3.2;
+/** Cut beyond a gap on each side. More would clip a hyphen, which is too thin to count as ink. */
+const CUT_MARGIN = 0.14;
+const MAX_SPECK_LENGTH = 1.6;
+/** A wider gap includes an indent or a ragged end, and the gutter may be anywhere in it. */
+const USUAL_GUTTER_WIDTH = 1.15;
 
 /**
- * Where a gutter might pass a line. `sign` is how strongly it says so, from 0 to 1, and `before`
- * and `after` tell whether the line has a column's width on that side.
+ * Where a gutter might pass a line, with `evidence` from 0 to 1. `before` and `after` tell whether
+ * the line has a column's width on that side.
  */
-type Opening = { place: Strip; sign: number; before: boolean; after: boolean };
+type Opening = {
+	place: Strip;
+	evidence: number;
+	before: boolean;
+	after: boolean;
+};
 
-function openingAt(line: Strip, { along, width }: Gap, sign: number): Opening {
+function openingAt(
+	line: Strip,
+	{ along, width }: Gap,
+	evidence: number,
+): Opening {
 	const { length, height } = line;
 	return {
 		place: {
 			...line,
 			centre: pointIn(line, along, 0),
-			length: width + 2 * CORE_INSET * height,
-			sag: 0,
+			length: width + 2 * CUT_MARGIN * height,
+			centreLine: undefined,
 		},
-		sign,
-		before: length / 2 + along > NARROWEST_COLUMN * height,
-		after: length / 2 - along > NARROWEST_COLUMN * height,
+		evidence,
+		before: length / 2 + along > MIN_COLUMN_WIDTH * height,
+		after: length / 2 - along > MIN_COLUMN_WIDTH * height,
 	};
 }
 
@@ -49,41 +59,41 @@ function wideGaps(line: Strip, gaps: Gap[]): Opening[] {
 	const usual = median(
 		gaps
 			.map(({ width }) => width)
-			.filter((width) => width > WORD_GAP * line.height),
+			.filter((width) => width > MIN_WORD_GAP * line.height),
 	);
-	const faint = usual < TYPED_SPACE * line.height ? FAINT_SIGN : 0;
+	const weak = usual < MONOSPACED_GAP * line.height ? WEAK_EVIDENCE : 0;
 	return gaps
-		.filter(({ width }) => width > NARROWEST_GUTTER * line.height)
+		.filter(({ width }) => width > MIN_GUTTER_WIDTH * line.height)
 		.map((gap) =>
-			openingAt(line, gap, gap.width > STANDS_OUT * usual ? 1 : faint),
+			openingAt(line, gap, gap.width > WIDE_GAP_RATIO * usual ? 1 : weak),
 		);
 }
 
 function ends(line: Strip): Opening[] {
-	const along = line.length / 2 + OUTSET * line.height;
+	const along = line.length / 2 + END_TO_GUTTER * line.height;
 	return [-along, along].map((along) =>
 		openingAt(line, { along, width: 0 }, 1),
 	);
 }
 
 const slackOf = ({ length, height }: Strip) =>
-	Math.max(0, length - SNUG_PLACE * height) / 2;
+	Math.max(0, length - USUAL_GUTTER_WIDTH * height) / 2;
 
-function adjoins({ place, sign }: Opening, other: Opening): boolean {
+function adjoins({ place, evidence }: Opening, other: Opening): boolean {
 	const height = Math.min(place.height, other.place.height);
 	const { x, y } = other.place.centre;
 	// Most pairs are far apart, and a page has many.
 	if (
 		Math.abs(x - place.centre.x) + Math.abs(y - place.centre.y) >
-		2 * MOST_DROP * height
+		2 * MAX_ROW_DISTANCE * height
 	)
 		return false;
 	const { along, down } = offsetIn(place, other.place.centre);
-	const sidestep = sign + other.sign === 2 ? SIDESTEP.clear : SIDESTEP.faint;
+	const drift =
+		evidence + other.evidence === 2 ? MAX_DRIFT.strong : MAX_DRIFT.weak;
 	return (
-		Math.abs(along) <
-			sidestep * height + slackOf(place) + slackOf(other.place) &&
-		Math.abs(down) < MOST_DROP * height
+		Math.abs(along) < drift * height + slackOf(place) + slackOf(other.place) &&
+		Math.abs(down) < MAX_ROW_DISTANCE * height
 	);
 }
 
@@ -97,30 +107,34 @@ function inGutters(openings: Opening[]): Opening[] {
 		for (const reached of run)
 			for (const next of unseen)
 				if (adjoins(reached, next) && unseen.delete(next)) run.push(next);
-		const signsOn = (side: "before" | "after") =>
-			run.reduce((sum, each) => sum + (each[side] ? each.sign : 0), 0);
-		if (Math.min(signsOn("before"), signsOn("after")) >= SIGNS_EACH_SIDE)
+		const evidenceOn = (side: "before" | "after") =>
+			run.reduce((sum, each) => sum + (each[side] ? each.evidence : 0), 0);
+		if (
+			Math.min(evidenceOn("before"), evidenceOn("after")) >=
+			MIN_EVIDENCE_EACH_SIDE
+		)
 			found.push(...run);
 	}
 	return found;
 }
 
-/** What the detector has marked in gutters, for erasing from its map. */
+/** What the detector has marked in gutters, for cutting from its map. */
 export function findBridges(
 	strips: Strip[],
 	gapsOf: (line: Strip) => Gap[],
 ): Strip[] {
-	const isSpeck = ({ length, height }: Strip) => length < SPECK * height;
+	const isSpeck = ({ length, height }: Strip) =>
+		length < MAX_SPECK_LENGTH * height;
 	const gaps = strips
-		.filter(({ length, height }) => length > NARROWEST_COLUMN * height)
+		.filter(({ length, height }) => length > MIN_COLUMN_WIDTH * height)
 		.flatMap((line) => wideGaps(line, gapsOf(line)));
 	const lineEnds = strips.filter((strip) => !isSpeck(strip)).flatMap(ends);
 	const gutters = inGutters(
-		[...gaps, ...lineEnds].filter(({ sign }) => sign > 0),
+		[...gaps, ...lineEnds].filter(({ evidence }) => evidence > 0),
 	);
 	const specks = strips
 		.filter(isSpeck)
-		.map((place) => ({ place, sign: 0, before: false, after: false }));
+		.map((place) => ({ place, evidence: 0, before: false, after: false }));
 	return [...gaps, ...specks]
 		.filter((each) => gutters.some((other) => adjoins(each, other)))
 		.map(({ place }) => place);

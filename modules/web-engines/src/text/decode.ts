@@ -1,135 +1,157 @@
-import { addChance, type Chances, likeliest } from "./chances";
+import type { StepProbabilities } from "./probabilities";
 import type { Spelling } from "./spelling";
 
-const BEAM = 6;
-/** French and Italian l', which is not I'll, I'm, I've or I'd. */
-const ELIDED_ARTICLE = /(?<=^| )[I1](?='(?!ll|ve)\p{Ll}{2})/gu;
-/** Many fonts draw these alike, so the reader's certainty about them is not believed. */
-const TWINS: Record<string, string> = {
-	"0": "Oo",
-	O: "0",
-	o: "0",
-	l: "I1",
-	I: "l1",
-	"1": "lI",
+export type DecodedWord = {
+	text: string;
+	/** The recognizer's own, for the word and the spaces that bound it. */
+	probability: number;
+	/** Whether it is made of numbers and listed words. */
+	familiar: boolean;
 };
-const TWIN_SHARE = 0.04;
-/** Keeps spelling from dropping a hyphen or an apostrophe to make one word of two. */
-const SEPARATOR_BOOST = 10;
-/** Endings that print seldom has, with their costs. */
-const UNLIKELY_ENDINGS: [RegExp, number][] = [
-	// An f can pass for £, but an amount does not start with a letter.
-	[/[£€]\p{L}$/u, 4],
-	// A blurred comma loses its tail.
-	[/\p{L}{3}\. \p{Ll}$/u, 2],
-	// Marks stand apart in a typewriter's font, but a web address has no spaces.
-	[/(?:https?:\S*|www\.\S*)(?<=[:.?=&]|\/\/) [\p{Ll}\d/]$/u, 6],
-];
-/** How much of the text those patterns see. */
-const ENDING = 48;
-const IN_RUN = /[\p{L}\p{N}]/u;
 
-/** A text so far, with the chance of all paths to it that end in a blank, and in its last character. */
+const BEAM_WIDTH = 6;
+/** Prefixes this much less likely than the best are dropped. */
+const BEAM_FLOOR = 1e-4;
+/** Keeps spelling from dropping a hyphen or an apostrophe to make one word of two. */
+const PUNCTUATION_BOOST = 5;
+const STRAY_SPACE_COST = 3;
+const ALPHANUMERIC = /[\p{L}\d]/u;
+
 type Prefix = {
 	text: string;
+	/** The step at which each space of the text was read. */
+	spaceSteps: number[];
+	/** The letters and digits at the end of the text. */
 	run: string;
+	/** Spelling costs, of the text before the run and of the run. */
 	cost: number;
 	runCost: number;
+	/** The probabilities of the paths to this text that end in a blank, and in its last character. */
 	blank: number;
-	held: number;
+	nonBlank: number;
 };
 
-/** CTC prefix beam search, in which spelling settles what the reader doubts. */
-export function decodeText(steps: Chances[], spelling: Spelling): string {
-	let beam: Prefix[] = [
-		{ text: "", run: "", cost: 0, runCost: 0, blank: 1, held: 0 },
-	];
-	for (const chances of steps) beam = advance(beam, widen(chances), spelling);
-	const final = (prefix: Prefix) =>
-		worth(prefix) * Math.exp(prefix.runCost - spelling.whole(prefix.run));
-	return beam
-		.reduce((best, prefix) => (final(prefix) > final(best) ? prefix : best))
-		.text.trim()
-		.replace(ELIDED_ARTICLE, "l")
-		.replace(/^[·•](?![·•]) ?/, "• ")
-		.trimEnd();
+const score = ({ blank, nonBlank, cost, runCost }: Prefix) =>
+	(blank + nonBlank) * Math.exp(-cost - runCost);
+
+/** CTC prefix beam search, in which spelling settles close calls. */
+export function decodeWords(
+	steps: StepProbabilities[],
+	spelling: Spelling,
+): DecodedWord[] {
+	const empty = { text: "", spaceSteps: [], run: "", cost: 0, runCost: 0 };
+	const { text, spaceSteps } = steps
+		.reduce<Prefix[]>(
+			(beam, step, at) => advance(beam, step, at, spelling),
+			[{ ...empty, blank: 1, nonBlank: 0 }],
+		)
+		.map((prefix) => ({ ...prefix, runCost: spelling.wordCost(prefix.run) }))
+		.reduce((best, prefix) => (score(prefix) > score(best) ? prefix : best));
+	return text
+		.split(" ")
+		.filter(Boolean)
+		.map((word, at) => {
+			const [before, after] = [spaceSteps[at - 1], spaceSteps[at]];
+			const isLast = at === text.trim().split(" ").length - 1;
+			return {
+				text: word,
+				familiar: spelling.isFamiliar(word),
+				probability:
+					wordProbability(steps.slice(at && before + 1, after), word) *
+					(at === 0 ? 1 : spaceProbability(steps, before)) *
+					(isLast ? 1 : spaceProbability(steps, after)),
+			};
+		});
 }
 
-export const SURE = 0.9;
-
-/** The mean chance of the characters on the likeliest path. */
-export function confidenceOf(steps: Chances[]): number {
-	const inked = steps.map(likeliest).filter(([text]) => text.trim());
-	return inked.reduce((sum, [, chance]) => sum + chance / inked.length, 0);
+/** Old books and monospaced fonts leave gaps beside marks that look like spaces. */
+function spacingCost(text: string, next: string): number {
+	const isStray =
+		next === " "
+			? /^(https?:|www\.)(.*[^/]|\/*)$/.test(
+					text.slice(text.lastIndexOf(" ") + 1),
+				)
+			: ";,)".includes(next) && text.endsWith(" ");
+	return isStray ? STRAY_SPACE_COST : 0;
 }
 
-const worth = ({ blank, held, cost, runCost }: Prefix) =>
-	(blank + held) * Math.exp(-cost - runCost);
-
-/** No ending falls inside a run of letters, which spares most characters the patterns. */
-function endingCost(text: string, runBefore: string): number {
-	if (runBefore) return 0;
-	const ending = text.slice(-ENDING);
-	return UNLIKELY_ENDINGS.find(([pattern]) => pattern.test(ending))?.[1] ?? 0;
-}
-
-const isSeparator = (text: string) => text.trim() !== "" && !IN_RUN.test(text);
-
-function widen(chances: Chances): Chances {
-	const widened: Chances = new Map();
-	let separators = 0;
-	for (const [text, chance] of chances)
-		if (isSeparator(text)) separators += chance;
-	for (const [text, chance] of chances) {
-		const separates = separators > 0.5 && isSeparator(text);
-		addChance(widened, text, separates ? chance * SEPARATOR_BOOST : chance);
-		if (chance > 0.5)
-			for (const twin of TWINS[text] ?? "")
-				addChance(widened, twin, chance * TWIN_SHARE);
-	}
-	return widened;
+function extended(
+	prefix: Prefix,
+	character: string,
+	spelling: Spelling,
+): Prefix {
+	const run = ALPHANUMERIC.test(character) ? prefix.run + character : "";
+	return {
+		text: prefix.text + character,
+		spaceSteps: prefix.spaceSteps,
+		run,
+		cost:
+			prefix.cost +
+			(run ? 0 : spelling.wordCost(prefix.run)) +
+			spacingCost(prefix.text, character),
+		runCost: spelling.prefixCost(run),
+		blank: 0,
+		nonBlank: 0,
+	};
 }
 
 function advance(
 	beam: Prefix[],
-	chances: Chances,
+	step: StepProbabilities,
+	at: number,
 	spelling: Spelling,
 ): Prefix[] {
 	const next = new Map(
-		beam.map((prefix) => [prefix.text, { ...prefix, blank: 0, held: 0 }]),
+		beam.map((prefix) => [prefix.text, { ...prefix, blank: 0, nonBlank: 0 }]),
 	);
-	const extend = ({ text, run, cost }: Prefix, character: string): Prefix => {
-		const longer = text + character;
-		const grown = next.get(longer) ?? {
-			text: longer,
-			...(IN_RUN.test(character)
-				? {
-						run: run + character,
-						cost: cost + endingCost(longer, run),
-						runCost: spelling.start(run + character),
-					}
-				: {
-						run: "",
-						cost: cost + endingCost(longer, run) + spelling.whole(run),
-						runCost: 0,
-					}),
-			blank: 0,
-			held: 0,
-		};
-		next.set(longer, grown);
-		return grown;
-	};
 	for (const prefix of beam) {
 		const same = next.get(prefix.text) as Prefix;
 		const last = prefix.text.slice(-1) || " ";
-		const total = prefix.blank + prefix.held;
-		for (const [character, chance] of chances)
-			if (character === "" || (character === " " && last === " "))
-				same.blank += total * chance;
-			else if (character === last) {
-				same.held += prefix.held * chance;
-				extend(prefix, character).held += prefix.blank * chance;
-			} else extend(prefix, character).held += total * chance;
+		const total = prefix.blank + prefix.nonBlank;
+		for (const [character, probability] of step) {
+			if (character === "" || (character === " " && last === " ")) {
+				same.blank += total * probability;
+				continue;
+			}
+			if (character === last) same.nonBlank += prefix.nonBlank * probability;
+			const longer =
+				next.get(prefix.text + character) ??
+				extended(prefix, character, spelling);
+			let gain = (character === last ? prefix.blank : total) * probability;
+			if (character === " ") {
+				const earlier = beam.find(({ text }) => text === longer.text);
+				if (!earlier || gain > earlier.blank + earlier.nonBlank)
+					longer.spaceSteps = [...prefix.spaceSteps, at];
+			} else if (probability > 0.5 && !longer.run) gain *= PUNCTUATION_BOOST;
+			longer.nonBlank += gain;
+			next.set(longer.text, longer);
+		}
 	}
-	return [...next.values()].sort((a, b) => worth(b) - worth(a)).slice(0, BEAM);
+	const ranked = [...next.values()].sort((a, b) => score(b) - score(a));
+	return ranked
+		.slice(0, BEAM_WIDTH)
+		.filter((prefix) => score(prefix) >= BEAM_FLOOR * score(ranked[0]));
+}
+
+/** The recognizer may spread a space over the steps of a gap. */
+function spaceProbability(steps: StepProbabilities[], at: number): number {
+	const near = steps.slice(Math.max(0, at - 1), at + 3);
+	return 1 - near.reduce((none, step) => none * (1 - (step.get(" ") ?? 0)), 1);
+}
+
+/** CTC's forward algorithm. Before and after the word, a space is as good as a blank. */
+function wordProbability(steps: StepProbabilities[], word: string): number {
+	const states = [...[...word].flatMap((character) => ["", character]), ""];
+	const last = states.length - 1;
+	const paths = new Float64Array(states.length);
+	paths[0] = 1;
+	for (const step of steps)
+		for (let at = last; at >= 0; at--) {
+			const skipsBlank = at > 1 && states[at] !== states[at - 2];
+			const space = at === 0 || at === last ? (step.get(" ") ?? 0) : 0;
+			paths[at] =
+				(paths[at] + (at && paths[at - 1]) + (skipsBlank ? paths[at - 2] : 0)) *
+				((step.get(states[at]) ?? 0) + space);
+		}
+	return paths[last] + paths[last - 1];
 }

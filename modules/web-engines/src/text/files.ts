@@ -2,7 +2,6 @@
 export const TEXT_FILES = {
 	kernels: "text-kernels.wasm",
 	detector: "text-detector.bin",
-	reader: "text-reader.bin",
-	latinHead: "text-latin-head.bin",
-	language: "text-language.json",
+	recognizer: "text-recognizer.bin",
+	words: "text-words.json",
 };

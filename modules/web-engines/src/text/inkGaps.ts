@@ -1,33 +1,34 @@
 import { clamp } from "@/domain/geometry";
 import { quantile } from "@/domain/text/statistics";
-import type { Pixels } from "./pixels";
+import type { RgbaImage } from "../photo";
 import { pointIn, type Strip } from "./strip";
 
 /** A stretch of bare paper. `along` is its middle, in pixels from the strip's centre. */
 export type Gap = { along: number; width: number };
 
 /** Samples along a strip for each of its heights. */
-const GRAIN = 14;
+const SAMPLES_PER_HEIGHT = 14;
 /** Samples across a strip, which are averaged in threes against a photo's noise. */
-const ACROSS = 15;
+const SAMPLES_ACROSS = 15;
 /** The share of the height that is looked at, which leaves out the lines above and below. */
-const BAND = 0.7;
-const FAINTEST_INK = 0.42;
+const SAMPLED_HEIGHT = 0.7;
+/** Less than this share of the nearby letters' contrast is bare paper. */
+const MIN_INK_CONTRAST = 0.42;
 /** In samples. Ink is judged against its neighbours, since light changes along a line. */
-const NEIGHBOURHOOD = 6 * GRAIN;
+const NEIGHBOURHOOD = 6 * SAMPLES_PER_HEIGHT;
 
 /** Lightest less darkest across the strip, so a shadow or a ruled line down the page is no ink. */
 function contrastAt(
-	{ data, width, height }: Pixels,
+	{ data, width, height }: RgbaImage,
 	strip: Strip,
 	along: number,
 ): number {
-	const reach = (BAND * strip.height) / 2;
+	const reach = (SAMPLED_HEIGHT * strip.height) / 2;
 	const top = pointIn(strip, along, -reach);
 	const foot = pointIn(strip, along, reach);
 	let [lightest, darkest, last, beforeLast] = [0, Infinity, 0, 0];
-	for (let step = 0; step < ACROSS; step++) {
-		const share = step / (ACROSS - 1);
+	for (let step = 0; step < SAMPLES_ACROSS; step++) {
+		const share = step / (SAMPLES_ACROSS - 1);
 		const x = clamp(top.x + (foot.x - top.x) * share, 0, width - 1);
 		const y = clamp(top.y + (foot.y - top.y) * share, 0, height - 1);
 		const at = 4 * ((y | 0) * width + (x | 0));
@@ -43,8 +44,8 @@ function contrastAt(
 }
 
 /** The gaps between a line's letters and words, and any at its ends. */
-export function inkGaps(image: Pixels, strip: Strip): Gap[] {
-	const step = strip.height / GRAIN;
+export function inkGaps(image: RgbaImage, strip: Strip): Gap[] {
+	const step = strip.height / SAMPLES_PER_HEIGHT;
 	const alongOf = (position: number) => position * step - strip.length / 2;
 	const contrasts = Array.from(
 		{ length: Math.floor(strip.length / step) },
@@ -62,7 +63,7 @@ export function inkGaps(image: Pixels, strip: Strip): Gap[] {
 				),
 				0.7,
 			);
-		if (contrasts[to] < FAINTEST_INK * ink) continue;
+		if (contrasts[to] < MIN_INK_CONTRAST * ink) continue;
 		if (to > from)
 			gaps.push({ along: alongOf((from + to) / 2), width: (to - from) * step });
 		from = to + 1;

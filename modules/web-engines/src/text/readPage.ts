@@ -1,40 +1,54 @@
 import type { TextLine } from "@/domain/findings";
-import { SURE } from "./decode";
-import type { Reading } from "./imageReader";
-import { isLoneDigit, placesBeside } from "./loneDigits";
+import { clamp } from "@/domain/geometry";
+import { median } from "@/domain/text/statistics";
+import type { LineReading } from "./recognizeLine";
 import {
 	commonAngle,
+	elongation,
 	facing,
 	QUARTER_TURN,
 	type Strip,
-	stripCorners,
 	turnStrip,
 } from "./strip";
+import { isLegible, textOf, toTextLines } from "./textLines";
 
 /** Reads strips in parallel, and answers in their order. */
-export type ReadStrips = (strips: Strip[]) => Promise<Reading[]>;
+export type ReadStrips = (strips: Strip[]) => Promise<LineReading[]>;
 
+/** How many lines decide which way up the page is. */
 const SAMPLE_LINES = 4;
-const BEYOND_DOUBT = 0.93;
+const UPRIGHT_CONFIDENCE = 0.9;
+const RETRY_BELOW_CONFIDENCE = 0.93;
 /** One or two characters look like something from any side. */
-const LEAST_EVIDENCE = 2;
+const MIN_EVIDENCE = 2;
+/** A strip less elongated than this stands on end. */
 const TALL = 0.67;
-const CLOSER = 0.8;
-const INK_MARGIN = 0.25;
-const ACCENTED_SHARE = 0.01;
-const MIN_CONFIDENCE = 0.7;
-/** How much more a turned reading must convince than the one that it replaces. */
-const CLEARLY_BETTER = 1.3;
+const TIGHTER_CROP = 0.8;
+/** How many times the evidence of an upright reading a turned one needs. */
+const UPRIGHT_BIAS = 1.3;
 
-const elongation = ({ length, height }: Strip) => length / height;
+/** In line heights. CTC needs a blank step between double letters, so narrower print is stretched to this. */
+const CHARACTER_WIDTH = 0.37;
+const MAX_STRETCH = 1.6;
+const RETRY_ABOVE_STRETCH = 1.13;
+
+/** The stretch that the print of these readings needs. */
+function stretchFor(...readings: LineReading[]): number {
+	const needs = readings.map(
+		(reading) =>
+			(CHARACTER_WIDTH * textOf(reading).length) / elongation(reading.strip),
+	);
+	return clamp(median(needs), 1, MAX_STRETCH);
+}
 
 const isLevel = (angle: number) => Math.abs(angle) < QUARTER_TURN / 2;
 
-/** Characters read with conviction: nonsense from a wrongly turned line has few. */
-function evidence(readings: Reading[]): number {
+/** The number of characters read, weighted by confidence. A wrongly turned line has little. */
+function evidence(...readings: LineReading[]): number {
 	return readings.reduce(
-		(sum, { text, confidence }) =>
-			sum + text.replaceAll(" ", "").length * confidence ** 4,
+		(sum, reading) =>
+			sum +
+			textOf(reading).replaceAll(" ", "").length * reading.confidence ** 4,
 		0,
 	);
 }
@@ -43,7 +57,7 @@ function evidence(readings: Reading[]): number {
 export async function readPage(
 	found: Strip[],
 	read: ReadStrips,
-	angle = commonAngle(found),
+	{ retries = true, angle = commonAngle(found) } = {},
 ): Promise<TextLine[]> {
 	// Longest first, so that no worker is left with a long line at the end.
 	const strips = found
@@ -55,101 +69,67 @@ export async function readPage(
 		read,
 	);
 	// The stroke of a lone 1 looks like a sideways line.
-	if (!isLevel(angle) && evidence(sample) < LEAST_EVIDENCE * sample.length)
-		return readPage(found, read, 0);
+	if (!isLevel(angle) && evidence(...sample) < MIN_EVIDENCE * sample.length)
+		return readPage(found, read, { retries, angle: 0 });
+	const stretch = stretchFor(...sample);
 	const rest = await read(
-		strips.slice(SAMPLE_LINES).map((strip) => turnStrip(strip, quarters)),
+		strips
+			.slice(SAMPLE_LINES)
+			.map((strip) => turnStrip({ ...strip, stretch }, quarters)),
 	);
-	const readings = (await lookAgain([...sample, ...rest], read)).filter(
-		({ text, confidence }) => text && confidence >= MIN_CONFIDENCE,
-	);
-	for (let digits = readings.filter(isLoneDigit); digits.length > 0; ) {
-		digits = (await read(placesBeside(digits, readings))).filter(isLoneDigit);
-		readings.push(...digits);
-	}
-	const wording = usesAccents(readings) ? "accented" : "text";
-	return readings.map((reading) => ({
-		text: reading[wording],
-		corners: stripCorners(inkOf(reading.strip)),
-	}));
-}
-
-/** Faint accents are believed only on a page that has clear ones: elsewhere they are specks. */
-function usesAccents(readings: Reading[]): boolean {
-	const letters = readings
-		.filter(({ confidence }) => confidence >= SURE)
-		.flatMap(({ text }) => text.match(/\p{L}/gu) ?? []);
-	return (
-		letters.filter((letter) => letter > "z").length >
-		letters.length * ACCENTED_SHARE
-	);
+	const readings = [...sample, ...rest];
+	return toTextLines(retries ? await retryDoubtful(readings, read) : readings);
 }
 
 async function findWayUp(strips: Strip[], angle: number, read: ReadStrips) {
 	const sample = await read(strips);
 	const level = isLevel(angle);
-	if (level && sample.every(({ confidence }) => confidence >= SURE))
-		return { quarters: 0, sample };
+	const clear = sample.filter(
+		({ confidence }) => confidence >= UPRIGHT_CONFIDENCE,
+	);
+	if (level && clear.length > sample.length / 2) return { quarters: 0, sample };
 	const flipped = await read(strips.map((strip) => turnStrip(strip, 2)));
-	return evidence(flipped) > evidence(sample) * (level ? CLEARLY_BETTER : 1)
+	return evidence(...flipped) > evidence(...sample) * (level ? UPRIGHT_BIAS : 1)
 		? { quarters: 2, sample: flipped }
 		: { quarters: 0, sample };
 }
 
-/** Other ways to read a line, each with how much more it must convince than the first reading. */
-function secondLooks({
-	strip,
-	confidence,
-}: Reading): { strip: Strip; margin: number }[] {
-	const turned = (quarters: number) => ({
-		strip: turnStrip(strip, quarters),
-		margin: CLEARLY_BETTER,
-	});
+function retriesFor(reading: LineReading): Strip[] {
+	const { strip, confidence } = reading;
+	if (strip.tentative) return [];
 	// A tall region is a lone 1 or I, or a line that runs its own way, as an axis label does.
-	if (elongation(strip) < TALL) return [turned(1), turned(3)];
-	if (confidence >= BEYOND_DOUBT) return [];
-	// A closer crop separates narrow letters, and leaves out the lines above and below.
-	const closer = {
-		strip: { ...strip, height: strip.height * CLOSER },
-		margin: 1,
-	};
-	return confidence < MIN_CONFIDENCE && elongation(strip) > 2
-		? [closer, turned(2)]
-		: [closer];
+	if (elongation(strip) < TALL)
+		return [turnStrip(strip, 1), turnStrip(strip, 3)];
+	const stretch = stretchFor(reading);
+	if (stretch > RETRY_ABOVE_STRETCH * (strip.stretch ?? 1))
+		return [{ ...strip, stretch }];
+	if (confidence >= RETRY_BELOW_CONFIDENCE || reading.words.length === 0)
+		return [];
+	// A tighter crop separates narrow letters, and leaves out the lines above and below.
+	const tighter = { ...strip, height: strip.height * TIGHTER_CROP };
+	return !isLegible(reading) && elongation(strip) > 2
+		? [tighter, turnStrip(strip, 2)]
+		: [tighter];
 }
 
-async function lookAgain(
-	readings: Reading[],
+async function retryDoubtful(
+	readings: LineReading[],
 	read: ReadStrips,
-): Promise<Reading[]> {
-	const looks = readings.flatMap((reading, at) =>
-		secondLooks(reading).map((look) => ({ ...look, at })),
+): Promise<LineReading[]> {
+	const jobs = readings.flatMap((reading, at) =>
+		retriesFor(reading).map((strip) => ({ strip, at })),
 	);
-	const retries = await read(looks.map(({ strip }) => strip));
+	const retries = await read(jobs.map(({ strip }) => strip));
 	const best = [...readings];
-	for (const [index, { at, margin }] of looks.entries()) {
-		const first = evidence([readings[at]]);
-		const turned = margin > 1;
-
-		const bar = Math.max(
-			turned ? LEAST_EVIDENCE : 0,
-			margin * first,
-			evidence([best[at]]),
-		);
-		if (evidence([retries[index]]) > bar)
-			best[at] = turned
-				? retries[index]
-				: { ...retries[index], strip: readings[at].strip };
+	for (const [index, { at }] of jobs.entries()) {
+		const [first, retry] = [readings[at], retries[index]];
+		if (evidence(retry) <= evidence(best[at])) continue;
+		if (retry.strip.angle === first.strip.angle)
+			best[at] = { ...retry, strip: first.strip };
+		else if (
+			evidence(retry) > Math.max(MIN_EVIDENCE, UPRIGHT_BIAS * evidence(first))
+		)
+			best[at] = retry;
 	}
 	return best;
-}
-
-/** The reader wants a margin around the ink, which the reported box leaves out. */
-function inkOf(strip: Strip): Strip {
-	const margin = INK_MARGIN * Math.min(strip.height, strip.length);
-	return {
-		...strip,
-		length: strip.length - margin,
-		height: strip.height - margin,
-	};
 }

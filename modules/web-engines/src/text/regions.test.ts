@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { planMap } from "./bands";
 import { findStrips } from "./regions";
-import { commonAngle, pointIn, type Strip } from "./strip";
+import { commonAngle, offsetIn, pointIn, type Strip } from "./strip";
 
 const SIDE = 300;
 const LINE: Strip = {
@@ -9,18 +9,17 @@ const LINE: Strip = {
 	length: 200,
 	height: 8,
 	angle: 0,
-	sag: 0,
 };
 
-function stripsFoundFor(cores: Strip[], chance = 255): Strip[] {
-	const chances = new Uint8Array(SIDE * SIDE);
+function stripsFoundFor(cores: Strip[], probability = 255): Strip[] {
+	const probabilities = new Uint8Array(SIDE * SIDE);
 	for (const core of cores)
 		for (let along = -core.length / 2; along < core.length / 2; along += 0.5)
 			for (let down = -core.height / 2; down < core.height / 2; down += 0.5) {
 				const { x, y } = pointIn(core, along, down);
-				chances[Math.floor(y) * SIDE + Math.floor(x)] = chance;
+				probabilities[Math.floor(y) * SIDE + Math.floor(x)] = probability;
 			}
-	return findStrips({ width: SIDE, height: SIDE, chances, scale: 2 });
+	return findStrips({ width: SIDE, height: SIDE, probabilities, scale: 2 });
 }
 
 test.each([0, 0.2, -0.7, 1.4])(
@@ -36,10 +35,46 @@ test.each([0, 0.2, -0.7, 1.4])(
 	},
 );
 
-test("a curled line is followed, not boxed", () => {
-	const [curled] = stripsFoundFor([{ ...LINE, sag: 10 }]);
-	expect(curled.sag).toBeCloseTo(20, -1);
-	expect(curled.height).toBeLessThan(1.2 * stripsFoundFor([LINE])[0].height);
+test.each([
+	["curled", [8, 0, -3, 0, 8]],
+	["creased", [0, 0, 12, 0, 4]],
+])("a %s line is followed, not boxed", (_, centreLine) => {
+	const line = { ...LINE, length: 260, height: 5 };
+	const [found] = stripsFoundFor([{ ...line, centreLine }]);
+	for (let along = -120; along <= 120; along += 10) {
+		const { x, y } = pointIn({ ...line, centreLine }, along, 0);
+		expect(Math.abs(offsetIn(found, { x: 2 * x, y: 2 * y }).down)).toBeLessThan(
+			0.25 * found.height,
+		);
+	}
+	expect(found.height).toBeLessThan(1.3 * stripsFoundFor([line])[0].height);
+});
+
+const piece = (x: number, y = 150) => ({
+	...LINE,
+	centre: { x, y },
+	length: 100,
+});
+
+test("pieces of a line whose strips would overlap are one line, and distant ones are not", () => {
+	expect(stripsFoundFor([piece(80), piece(188)])).toHaveLength(1);
+	expect(stripsFoundFor([piece(80), piece(230)])).toHaveLength(2);
+	expect(stripsFoundFor([piece(80), piece(188, 170)])).toHaveLength(2);
+});
+
+test("lines that a fainter patch joins are parted", () => {
+	const probabilities = new Uint8Array(SIDE * SIDE);
+	for (let y = 100; y < 118; y++)
+		if (y < 105 || y >= 113)
+			probabilities.fill(255, y * SIDE + 50, y * SIDE + 250);
+		else probabilities.fill(150, y * SIDE + 140, y * SIDE + 150);
+	const strips = findStrips({
+		width: SIDE,
+		height: SIDE,
+		probabilities,
+		scale: 1,
+	});
+	expect(strips.map(({ centre }) => Math.floor(centre.y))).toEqual([102, 115]);
 });
 
 test("a lone character takes the page's tilt", () => {

@@ -1,65 +1,114 @@
-import { clamp, type Point, type Size } from "@/domain/geometry";
-import { bow, commonAngle, offsetIn, pointIn, type Strip } from "./strip";
+// DB (Differentiable Binarization) post-processing: threshold the detector's map, take its
+// connected components, and unclip each to the size of its line.
+import { clamp, type Size } from "@/domain/geometry";
+import { type Cells, connectedComponents } from "./components";
+import { fitStrip, mainAxis } from "./fitStrip";
+import {
+	commonAngle,
+	contains,
+	elongation,
+	offsetIn,
+	pointIn,
+	type Strip,
+} from "./strip";
 
-/** The detector's chances, 0 to 255, with `scale` image pixels to a cell. */
-export type TextMap = Size & { chances: Uint8Array; scale: number };
+/** The detector's probabilities, 0 to 255, with `scale` image pixels to a cell. */
+export type ProbabilityMap = Size & {
+	probabilities: Uint8Array;
+	scale: number;
+};
 
-/** The x and y of each cell in turn. Flat, because the other workers wait while these are fitted. */
-type Cells = Float32Array;
+type Region = { cells: Cells; strip: Strip };
 
-const CORE_CHANCE = 0.3;
-const MEAN_CHANCE = 0.6;
+/** A region that joins several lines is parted at the next of these probabilities. */
+const CELL_THRESHOLDS = [0.3, 0.7, 0.93, 0.99];
+/** One line fills its strip, while lines that touch leave this share or less of theirs filled. */
+const TOUCHING_FILL = 0.72;
+const REGION_THRESHOLD = 0.6;
 const MIN_CELLS = 9;
 /** A region rounder than this has no direction of its own, and takes the page's. */
 const MIN_ELONGATION = 2.5;
-const MIN_CURLED_ELONGATION = 12;
-/** The detector marks a line shrunk by a multiple of its area over its perimeter. */
-const GROWTH = 2.1;
+/** The detector marks a line shrunk by this multiple of its area over its perimeter. */
+const UNCLIP_RATIO = 2.3;
+/** Ends get more, for the hyphens and stops that the detector leaves out. */
+const END_MARGIN = 1.2;
+/** Pieces of one line differ by no more than this in height. */
+const MAX_HEIGHT_RATIO = 1.8;
+/** In line heights: how far out of line the ends of two pieces may be. */
+const MAX_STEP = 0.3;
 
-/** A strip around each line that the map shows, in image pixels. */
-export function findStrips(map: TextMap): Strip[] {
-	const regions = connectedRegions(map).map((cells) => ({
-		cells,
-		...mainAxis(cells),
-	}));
-	const pageAngle = commonAngle(regions);
-	const strips = regions.map(({ cells, centre, angle, length, height }) => {
-		const core = fitStrip(
-			cells,
-			centre,
-			length > MIN_ELONGATION * height ? angle : pageAngle,
-		);
-		const growth =
-			(GROWTH * core.length * core.height) / (core.length + core.height);
-		return {
-			centre: { x: core.centre.x * map.scale, y: core.centre.y * map.scale },
-			length: (core.length + growth) * map.scale,
-			height: (core.height + growth) * map.scale,
-			angle: core.angle,
-			sag: core.sag * map.scale,
-		};
-	});
+/** A strip around each line that the map shows, in image pixels. No line crosses one of the `cuts`. */
+export function findStrips(map: ProbabilityMap, cuts: Strip[] = []): Strip[] {
+	const components = lineComponents(map, cuts);
+	const pageAngle = commonAngle(components.map(mainAxis));
+	const regionOf = (cells: Cells): Region => {
+		const axis = mainAxis(cells);
+		const angle = elongation(axis) > MIN_ELONGATION ? axis.angle : pageAngle;
+		const core = fitStrip(cells, axis.centre, angle);
+		return { cells, strip: unclip(core, map.scale) };
+	};
+
+	// Pieces of a line whose strips overlap would each read the letters that they share.
+	const lines: Region[] = [];
+	const waiting = components.map(regionOf);
+	for (const region of waiting) {
+		const at = lines.findIndex(({ strip }) => meet(strip, region.strip, cuts));
+		if (at < 0) lines.push(region);
+		else
+			waiting.push(
+				regionOf(joined(lines.splice(at, 1)[0].cells, region.cells)),
+			);
+	}
+	const strips = lines.map(({ strip }) => strip);
 	return strips.filter(
-		(strip) => !strips.some((line) => isSplinterOf(line, strip)),
+		(strip) => !strips.some((line) => isFragmentOf(line, strip)),
 	);
 }
 
-/** Clears the map under a strip, in place. */
-export function erase(
-	{ chances, width, height, scale }: TextMap,
-	strip: Strip,
-): void {
-	const step = scale / 2;
-	for (let along = -strip.length / 2; along <= strip.length / 2; along += step)
-		for (let down = -strip.height / 2; down <= strip.height / 2; down += step) {
-			const { x, y } = pointIn(strip, along, down);
-			const column = clamp(Math.floor(x / scale), 0, width - 1);
-			chances[clamp(Math.floor(y / scale), 0, height - 1) * width + column] = 0;
-		}
+function joined(first: Cells, second: Cells): Cells {
+	const cells = new Float32Array(first.length + second.length);
+	cells.set(first);
+	cells.set(second, first.length);
+	return cells;
+}
+
+function unclip(core: Strip, scale: number): Strip {
+	const { centre, length, height, angle, centreLine } = core;
+	const margin = (UNCLIP_RATIO * length * height) / (length + height);
+	return {
+		centre: { x: centre.x * scale, y: centre.y * scale },
+		length: (length + margin * END_MARGIN) * scale,
+		height: (height + margin) * scale,
+		angle,
+		centreLine: centreLine?.map((drop) => drop * scale),
+	};
+}
+
+/** Whether an end of the shorter strip runs into the longer one, in line with it. */
+function meet(a: Strip, b: Strip, cuts: Strip[]): boolean {
+	if (a.length < b.length) return meet(b, a, cuts);
+	const reach = (a.length + b.length) / 2;
+	const height = Math.max(a.height, b.height);
+	if (
+		Math.abs(a.centre.x - b.centre.x) > reach ||
+		Math.abs(a.centre.y - b.centre.y) > reach ||
+		height > MAX_HEIGHT_RATIO * Math.min(a.height, b.height) ||
+		Math.abs(Math.sin(a.angle - b.angle)) > 0.4
+	)
+		return false;
+	return [-0.5, 0.5].some((side) => {
+		const end = pointIn(b, side * b.length, 0);
+		const { along, down } = offsetIn(a, end);
+		return (
+			Math.abs(along) < a.length / 2 &&
+			Math.abs(down) < MAX_STEP * height &&
+			!cuts.some((cut) => contains(cut, end))
+		);
+	});
 }
 
 /** A piece that broke off a line's edge, and would be read as nonsense. */
-function isSplinterOf(line: Strip, piece: Strip): boolean {
+function isFragmentOf(line: Strip, piece: Strip): boolean {
 	if (piece.length * 2 > line.length || piece.height > line.height)
 		return false;
 	const { along, down } = offsetIn(line, piece.centre);
@@ -69,93 +118,52 @@ function isSplinterOf(line: Strip, piece: Strip): boolean {
 	);
 }
 
-function connectedRegions({ chances, width }: TextMap): Cells[] {
-	const unvisited = chances.slice();
-	const threshold = Math.ceil(255 * CORE_CHANCE);
-	const queue = new Int32Array(chances.length);
-	const regions: Cells[] = [];
-	let count = 0;
-	let total = 0;
-	const visit = (at: number) => {
-		if (at < 0 || at >= unvisited.length || unvisited[at] < threshold) return;
-		total += unvisited[at];
-		unvisited[at] = 0;
-		queue[count++] = at;
-	};
-	for (let start = 0; start < unvisited.length; start++) {
-		if (unvisited[start] < threshold) continue;
-		count = 0;
-		total = 0;
-		visit(start);
-		for (let next = 0; next < count; next++) {
-			const at = queue[next];
-			if (at % width > 0) visit(at - 1);
-			if (at % width < width - 1) visit(at + 1);
-			visit(at - width);
-			visit(at + width);
-		}
-		if (count < MIN_CELLS || total < 255 * MEAN_CHANCE * count) continue;
-		const cells = new Float32Array(2 * count);
-		for (let next = 0; next < count; next++) {
-			cells[2 * next] = (queue[next] % width) + 0.5;
-			cells[2 * next + 1] = Math.floor(queue[next] / width) + 0.5;
-		}
-		regions.push(cells);
-	}
-	return regions;
+/** A copy of the probabilities, cleared under each cut. */
+function withCuts(map: ProbabilityMap, cuts: Strip[]): Uint8Array {
+	const { width, height, scale } = map;
+	const probabilities = map.probabilities.slice();
+	const step = scale / 2;
+	for (const cut of cuts)
+		for (let along = -cut.length / 2; along <= cut.length / 2; along += step)
+			for (let down = -cut.height / 2; down <= cut.height / 2; down += step) {
+				const { x, y } = pointIn(cut, along, down);
+				const row = clamp(Math.floor(y / scale), 0, height - 1);
+				probabilities[
+					row * width + clamp(Math.floor(x / scale), 0, width - 1)
+				] = 0;
+			}
+	return probabilities;
 }
 
-/** The rectangle with the same second moments as the cells. */
-function mainAxis(cells: Cells) {
-	const count = cells.length / 2;
-	let [x, y, xx, yy, xy] = [0, 0, 0, 0, 0];
-	for (let at = 0; at < cells.length; at += 2) {
-		x += cells[at];
-		y += cells[at + 1];
-		xx += cells[at] * cells[at];
-		yy += cells[at + 1] * cells[at + 1];
-		xy += cells[at] * cells[at + 1];
-	}
-	const centre = { x: x / count, y: y / count };
-	const spreadX = xx / count - centre.x ** 2;
-	const spreadY = yy / count - centre.y ** 2;
-	const shear = 2 * (xy / count - centre.x * centre.y);
-	const difference = Math.hypot(spreadX - spreadY, shear);
-	return {
-		centre,
-		angle: Math.atan2(shear, spreadX - spreadY) / 2,
-		length: Math.sqrt(6 * (spreadX + spreadY + difference) + 1),
-		height: Math.sqrt(6 * (spreadX + spreadY - difference) + 1),
-	};
+function joinsLines(cells: Cells): boolean {
+	const { centre, angle } = mainAxis(cells);
+	const core = fitStrip(cells, centre, angle);
+	return (
+		elongation(core) > MIN_ELONGATION &&
+		cells.length / 2 < TOUCHING_FILL * core.length * core.height
+	);
 }
 
-function fitStrip(cells: Cells, centre: Point, angle: number): Strip {
-	const count = cells.length / 2;
-	const cos = Math.cos(angle);
-	const sin = Math.sin(angle);
-	const along = (at: number) =>
-		(cells[at] - centre.x) * cos + (cells[at + 1] - centre.y) * sin;
-	let [first, last] = [0, 0];
-	for (let at = 0; at < cells.length; at += 2) {
-		first = Math.min(first, along(at));
-		last = Math.max(last, along(at));
+function lineComponents(map: ProbabilityMap, cuts: Strip[]): Cells[] {
+	const found: Cells[] = [];
+	let remaining = withCuts(map, cuts);
+	for (const threshold of CELL_THRESHOLDS) {
+		const components = connectedComponents(
+			remaining,
+			map.width,
+			255 * threshold,
+			{ minMean: 255 * REGION_THRESHOLD, minCells: MIN_CELLS },
+		);
+		const touching =
+			threshold === CELL_THRESHOLDS.at(-1) ? [] : components.filter(joinsLines);
+		found.push(...components.filter((cells) => !touching.includes(cells)));
+		if (touching.length === 0) break;
+		remaining = new Uint8Array(remaining.length);
+		for (const cells of touching)
+			for (let at = 0; at < cells.length; at += 2) {
+				const cell = (cells[at + 1] | 0) * map.width + (cells[at] | 0);
+				remaining[cell] = map.probabilities[cell];
+			}
 	}
-	const length = last - first + 1;
-	const middle = (first + last) / 2;
-
-	// Least squares for the sag. The height comes from what is left, as one stray cell would move the extremes.
-	let [downs, curves, both] = [0, 0, 0];
-	for (let at = 0; at < cells.length; at += 2) {
-		const down =
-			(cells[at + 1] - centre.y) * cos - (cells[at] - centre.x) * sin;
-		const curve = bow((along(at) - middle) / length);
-		downs += down * down;
-		curves += curve * curve;
-		both += down * curve;
-	}
-	const sag =
-		length * length > MIN_CURLED_ELONGATION * count ? both / curves : 0;
-	const height = Math.sqrt((12 * (downs - sag * both)) / count + 1);
-	const strip = { centre, length, height, angle, sag: 0 };
-	return { ...strip, centre: pointIn(strip, middle, 0), sag };
+	return found;
 }

@@ -1,52 +1,67 @@
 /** English words in lower case, grouped from the commonest to the rarest. */
 export type WordLists = string[][];
 
-// Costs are in nats, like the reader's own doubt, so they settle close calls and no others.
+// Costs are in nats, like the recognizer's log probabilities, and small enough to settle only close calls.
 const RARITY_COST = 0.4;
 const UNKNOWN_COST = 1.5;
 const UNKNOWN_LETTER_COST = 0.1;
-const MIXED_COST = 3;
+/** For each O, o, I or l among digits, which is far more often a 0 or a 1. */
+const LOOK_ALIKE_COST = 2.5;
+/** Training draws accents far more often than print has them. */
+const ACCENT_COST = 1;
 const UNIT_COST = 1.5;
 const CODE_COST = 2.5;
 const ODD_CASE_COST = 2;
 
 const WORD = /^\p{L}+$/u;
+const ACCENTED = /[^a-z]/i;
 const NUMBER = /^\d*$/;
 /** As in 5l, 12pm, 3rd and 500ML. A trailing O is a zero, and 00Cl is 00C1. */
-const NUMBER_WITH_UNIT =
-	/^\d+(?:[a-np-z][a-z]{0,2}|[A-HJ-NP-Z]{1,3}|[km][A-Z])$/;
-/** Letters and digits that look like a misread word or number. Other mixes, such as E306, are codes. */
-const MISREAD_MIX =
-	/[OoIl]\d|\d[OoIl]|\p{L}[01]\p{L}|\p{L}{3}[01]|[01]\p{L}{3}|\p{Ll}[01]|\p{L}{4}/u;
+const NUMBER_WITH_UNIT = /^\d+(?:[a-np-z]{1,3}|oz|[A-HJ-NP-Z]{1,3}|[km][A-Z])$/;
+const LOOK_ALIKE = /[OoIl]/g;
+/** Letters that spell something, as in Room12, and are not hexadecimal digits. */
+const SYLLABLES = /(?=[a-fol]*[g-kmnp-z])\p{Ll}{3,}|\p{Lu}{5,}/gu;
 const ODD_CASE = /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/u;
 
-/** How unlikely a run of letters and digits is to have been printed: as it is, or as a word's start. */
-export type Spelling = Record<"whole" | "start", (run: string) => number>;
+export type Spelling = {
+	/** How unlikely a run of letters and digits is to have been printed. */
+	wordCost(run: string): number;
+	/** The same for a run that may go on. */
+	prefixCost(run: string): number;
+	isFamiliar(text: string): boolean;
+};
 
 export function spellingOf(lists: WordLists): Spelling {
 	const words = new Map<string, number>();
-	const starts = new Map<string, number>();
+	const prefixes = new Map<string, number>();
 	lists.forEach((list, rarity) => {
 		for (const word of list) {
 			if (!words.has(word)) words.set(word, rarity);
 			for (
 				let end = word.length;
-				end > 0 && !starts.has(word.slice(0, end));
+				end > 0 && !prefixes.has(word.slice(0, end));
 				end--
 			)
-				starts.set(word.slice(0, end), rarity);
+				prefixes.set(word.slice(0, end), rarity);
 		}
 	});
 	return {
-		whole: (run) => costOf(run, words),
-		start: (run) => costOf(run, starts),
+		wordCost: (run) => costOf(run, words),
+		prefixCost: (run) => costOf(run, prefixes),
+		isFamiliar: (text) =>
+			(text.match(/[\p{L}\d]{2,}/gu) ?? []).every(
+				(run) => NUMBER.test(run) || words.has(run.toLowerCase()),
+			),
 	};
 }
 
 function costOf(run: string, rarities: Map<string, number>): number {
 	if (NUMBER.test(run)) return 0;
 	if (NUMBER_WITH_UNIT.test(run)) return UNIT_COST;
-	if (!WORD.test(run) && !MISREAD_MIX.test(run)) return CODE_COST;
+	if (!WORD.test(run)) {
+		const lookAlikes = run.replace(SYLLABLES, "").match(LOOK_ALIKE) ?? [];
+		return CODE_COST + LOOK_ALIKE_COST * lookAlikes.length;
+	}
 	const rarity = rarities.get(run.toLowerCase());
 	const caseCost = ODD_CASE.test(run) ? ODD_CASE_COST : 0;
 	if (rarity !== undefined) return caseCost + rarity * RARITY_COST;
@@ -54,6 +69,6 @@ function costOf(run: string, rarities: Map<string, number>): number {
 		caseCost +
 		UNKNOWN_COST +
 		UNKNOWN_LETTER_COST * run.length +
-		(WORD.test(run) ? 0 : MIXED_COST)
+		(ACCENTED.test(run) ? ACCENT_COST : 0)
 	);
 }

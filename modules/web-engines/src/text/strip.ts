@@ -1,4 +1,5 @@
-import type { Point, Quad } from "@/domain/geometry";
+import { clamp, type Point, type Quad, type Size } from "@/domain/geometry";
+import { weightedMedian } from "@/domain/text/statistics";
 
 /** A turned rectangle around one line. */
 export type Strip = {
@@ -7,43 +8,72 @@ export type Strip = {
 	height: number;
 	/** The way it reads, in radians clockwise. */
 	angle: number;
-	/** How far its ends hang below its middle, as on a curled page. */
-	sag: number;
+	/** How far below the axis the print runs, at even steps from end to end. Absent if it is straight. */
+	centreLine?: number[];
+	/** How many times wider than usual the recognizer sees it. */
+	stretch?: number;
+	/** Ink that the detector did not take for print. It counts only if it reads beyond doubt. */
+	tentative?: boolean;
+	/** A dot leader runs into its start, so a dot there is no decimal point. */
+	afterLeader?: boolean;
 };
 
 export const QUARTER_TURN = Math.PI / 2;
+
+export const elongation = ({ length, height }: Strip) => length / height;
+
+/** The median, weighted by the number of letters that each line may hold. */
+export const usualHeight = (strips: Strip[]) =>
+	weightedMedian(
+		strips.map((strip) => ({ value: strip.height, weight: elongation(strip) })),
+	);
+
+export function stripOver({ width, height }: Size): Strip {
+	const centre = { x: width / 2, y: height / 2 };
+	return { centre, length: width, height, angle: 0 };
+}
+
+function centreLineAt({ centreLine, length }: Strip, along: number): number {
+	if (!centreLine) return 0;
+	const position = clamp(along / length + 0.5, 0, 1) * (centreLine.length - 1);
+	const knot = Math.min(Math.floor(position), centreLine.length - 2);
+	const rise = centreLine[knot + 1] - centreLine[knot];
+	return centreLine[knot] + rise * (position - knot);
+}
 
 /** The point `along` the line and `down` from its middle, both in pixels from the centre. */
 export function pointIn(strip: Strip, along: number, down: number): Point {
 	const cos = Math.cos(strip.angle);
 	const sin = Math.sin(strip.angle);
-	const drop = down + strip.sag * bow(along / strip.length);
+	const drop = down + centreLineAt(strip, along);
 	return {
 		x: strip.centre.x + along * cos - drop * sin,
 		y: strip.centre.y + along * sin + drop * cos,
 	};
 }
 
-/** Where a point lies from the strip's centre, leaving its sag aside. */
+/** The inverse of `pointIn`. */
 export function offsetIn(
-	{ centre, angle }: Strip,
+	strip: Strip,
 	point: Point,
 ): { along: number; down: number } {
-	const x = point.x - centre.x;
-	const y = point.y - centre.y;
-	return {
-		along: x * Math.cos(angle) + y * Math.sin(angle),
-		down: y * Math.cos(angle) - x * Math.sin(angle),
-	};
+	const cos = Math.cos(strip.angle);
+	const sin = Math.sin(strip.angle);
+	const x = point.x - strip.centre.x;
+	const y = point.y - strip.centre.y;
+	const along = x * cos + y * sin;
+	return { along, down: y * cos - x * sin - centreLineAt(strip, along) };
 }
 
-/** A parabola over -0.5..0.5 that rises by 1 at the ends and averages 0. */
-export function bow(share: number): number {
-	return 4 * share * share - 1 / 3;
+export function contains(strip: Strip, point: Point): boolean {
+	const { along, down } = offsetIn(strip, point);
+	return (
+		Math.abs(along) < strip.length / 2 && Math.abs(down) < strip.height / 2
+	);
 }
 
 export function stripCorners(strip: Strip): Quad {
-	const straight = { ...strip, sag: 0 };
+	const straight = { ...strip, centreLine: undefined };
 	const along = strip.length / 2;
 	const down = strip.height / 2;
 	return [
@@ -57,9 +87,18 @@ export function stripCorners(strip: Strip): Quad {
 /** The same rectangle, read after `quarters` clockwise quarter turns. */
 export function turnStrip(strip: Strip, quarters: number): Strip {
 	const angle = strip.angle + quarters * QUARTER_TURN;
-	return quarters % 2 === 0
-		? { ...strip, angle, sag: quarters % 4 === 0 ? strip.sag : -strip.sag }
-		: { ...strip, angle, length: strip.height, height: strip.length, sag: 0 };
+	const { length, height, centreLine } = strip;
+	if (quarters % 4 === 0) return { ...strip, angle };
+	if (quarters % 2 !== 0)
+		return {
+			...strip,
+			angle,
+			length: height,
+			height: length,
+			centreLine: undefined,
+		};
+	const reversed = centreLine?.map((drop) => -drop).reverse();
+	return { ...strip, angle, centreLine: reversed };
 }
 
 /** The same rectangle, read the way that is nearest to `angle`. */

@@ -3,10 +3,11 @@ import type { Size } from "@/domain/geometry";
 import { RECOGNIZER_SIDE } from "@/domain/images";
 import { decodeModel } from "../inference/model";
 import { Network } from "../inference/runtime";
+import type { RgbaImage } from "../photo";
 import type { Band, MapPlan } from "./bands";
+import { detectBand, findLines } from "./detectLines";
 import { TEXT_FILES } from "./files";
-import { detectBand, findLines, type Models, readStrip } from "./imageReader";
-import type { Pixels } from "./pixels";
+import { recognizeLine } from "./recognizeLine";
 import { spellingOf } from "./spelling";
 import type { Strip } from "./strip";
 
@@ -16,7 +17,7 @@ async function download(name: string): Promise<Response> {
 	return response;
 }
 
-async function loadModels(): Promise<Models> {
+async function loadModels() {
 	const kernels = download(TEXT_FILES.kernels).then(async (file) =>
 		WebAssembly.instantiate(
 			await WebAssembly.compile(await file.arrayBuffer()),
@@ -26,14 +27,13 @@ async function loadModels(): Promise<Models> {
 		const bytes = new Uint8Array(await (await download(name)).arrayBuffer());
 		return new Network(await kernels, decodeModel(bytes));
 	};
-	const [detector, reader, latinHead, { alphabet, words }] = await Promise.all([
+	const [detector, recognizer, words] = await Promise.all([
 		network(TEXT_FILES.detector),
-		network(TEXT_FILES.reader),
-		network(TEXT_FILES.latinHead),
-		download(TEXT_FILES.language).then((file) => file.json()),
+		network(TEXT_FILES.recognizer),
+		download(TEXT_FILES.words).then((file) => file.json()),
 		kernels,
 	]);
-	return { detector, reader, latinHead, alphabet, spelling: spellingOf(words) };
+	return { detector, recognizer, spelling: spellingOf(words) };
 }
 
 const models = loadModels();
@@ -41,7 +41,7 @@ const models = loadModels();
 models.catch(() => {});
 const ROWS_AT_ONCE = 128;
 // One buffer serves every image, since a worker is slow to collect large garbage.
-const image: Pixels = {
+const image: RgbaImage = {
 	width: 0,
 	height: 0,
 	data: new Uint8ClampedArray(4 * RECOGNIZER_SIDE ** 2),
@@ -72,10 +72,13 @@ const api = {
 		return { width, height };
 	},
 	detect: async (plan: MapPlan, band: Band) =>
-		detectBand(await models, image, plan, band),
-	findLines: (plan: MapPlan, chances: Uint8Array) =>
-		findLines(image, plan, chances),
-	read: async (strip: Strip) => readStrip(await models, image, strip),
+		detectBand((await models).detector, image, plan, band),
+	findLines: (plan: MapPlan, probabilities: Uint8Array) =>
+		findLines(image, plan, probabilities),
+	async read(strip: Strip) {
+		const { recognizer, spelling } = await models;
+		return recognizeLine(recognizer, spelling, image, strip);
+	},
 };
 
 export type TextWorker = typeof api;

@@ -71,7 +71,7 @@ export function normalize(input: usize, pixels: i32, channels: i32, output: usiz
 }
 
 /** Self-attention. Each step of `input` holds its queries, keys and values, `channels` of each. */
-export function attend(input: usize, steps: i32, channels: i32, heads: i32, output: usize): void {
+export function selfAttention(input: usize, steps: i32, channels: i32, heads: i32, output: usize): void {
 	const size = channels / heads, row = ((steps + 3) & ~3) * 4;
 	const scale = <f32>1 / Mathf.sqrt(<f32>size);
 	// Keys and values are transposed, so that every loop below runs along the steps.

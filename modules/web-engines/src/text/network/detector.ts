@@ -1,14 +1,16 @@
-import type { Grid, Network, Tensor } from "../../inference/runtime";
+import type { HostTensor, Network, Tensor } from "../../inference/runtime";
 
 /** The sides of the detector's input are multiples of this. */
 export const DETECTOR_GRID = 32;
 
-/** PP-OCRv4's detector: for each pixel, the chance (0 to 255) that it is in the core of a line. */
-export function detectText(network: Network, image: Grid): Uint8Array {
+/** PP-OCRv4's DB detector: for each pixel, the probability (0 to 255) that it is in the core of a line. */
+export function detectText(network: Network, image: HostTensor): Uint8Array {
 	const logits = network.run(image, (input) => {
 		const features = network.keepOnly(backbone(network, input));
 		const levels = network.keepOnly(pyramid(network, features));
-		const [narrowed] = network.keepOnly([network.apply(network.join(levels))]);
+		const [narrowed] = network.keepOnly([
+			network.apply(network.concat(levels)),
+		]);
 		const merged = network.apply(narrowed);
 		// A transposed 2×2 convolution is a dense layer whose outputs are four pixels.
 		const doubled = {
@@ -35,8 +37,8 @@ function backbone(network: Network, input: Tensor): Tensor[] {
 	const quarter = network.apply(input, 7);
 	const eighth = network.apply(quarter, 4);
 	const sixteenth = network.apply(eighth, 10);
-	let smallest = network.excite(network.apply(sixteenth));
-	smallest = network.excite(network.apply(smallest, 2));
+	let smallest = network.squeezeExcite(network.apply(sixteenth));
+	smallest = network.squeezeExcite(network.apply(smallest, 2));
 	smallest = network.apply(smallest, 5);
 	return [quarter, eighth, sixteenth, smallest].map((level) =>
 		network.apply(level),
@@ -44,7 +46,8 @@ function backbone(network: Network, input: Tensor): Tensor[] {
 }
 
 function pyramid(network: Network, features: Tensor[]): Tensor[] {
-	const refine = (level: Tensor) => network.excite(network.apply(level), 1);
+	const refine = (level: Tensor) =>
+		network.squeezeExcite(network.apply(level), 1);
 	const levels = [...features].reverse().map(refine);
 	levels.reduce((coarse, fine) => network.add(fine, coarse));
 	return levels.map(refine);
