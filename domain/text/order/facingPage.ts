@@ -117,8 +117,8 @@ function splitAtSlice(lines: EdgeLine[], atEdge: EdgeLine[]) {
 				.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS)
 				.map((other) => other.far),
 		);
-		if (near > width) page.push(line);
-		else (far <= width + height ? slice : crossing).push(line);
+		if (far <= width + height) slice.push(line);
+		else (near > width ? page : crossing).push(line);
 	}
 	return { slice, page, crossing };
 }
