@@ -59,7 +59,7 @@ test("a slice of the facing page comes last and apart, on either side and any wa
 test("a stray character just past the slice goes with it", () => {
 	const page = wrappedProse(9, 46, 1);
 	const lines = [
-		lineAt("7", 63, 20),
+		lineAt("7", 80, 20),
 		...stackAt(["e mill", "d wait", "r news", "e town"], 0, 100),
 		...stackAt(page, 150, 100),
 	];

@@ -23,6 +23,8 @@ type Edge = { distanceTo(point: Point): number; axis: "x" | "y" };
 /** In line heights. Engines leave out a letter that is half cut off, so its line stops short of the edge. */
 const NEAR_EDGE = 1;
 const ON_EDGE = 0.15;
+/** In line heights: how far a scrap of the slice may reach past the lines around it. */
+const MAX_OVERHANG = 2;
 const MIN_LINES = 3;
 /** Pages curve and lean, so the slice's width at each place comes from this many lines to each side. */
 const NEIGHBOURS = 4;
@@ -117,7 +119,7 @@ function splitAtSlice(lines: EdgeLine[], atEdge: EdgeLine[]) {
 				.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS)
 				.map((other) => other.far),
 		);
-		if (far <= width + height) slice.push(line);
+		if (far <= width + MAX_OVERHANG * height) slice.push(line);
 		else (near > width ? page : crossing).push(line);
 	}
 	return { slice, page, crossing };
