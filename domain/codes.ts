@@ -19,7 +19,7 @@ function inReadingOrder(findings: CodeFinding[]): CodeFinding[] {
 export function codeResultOf(
 	findings: CodeFinding[],
 	image: Size,
-	engineLimit: number,
+	mayHaveMore = false,
 ): CodeResult {
 	const codes: CodeItem[] = [];
 	for (const { format, value, box } of inReadingOrder(findings)) {
@@ -43,7 +43,7 @@ export function codeResultOf(
 			edited: false,
 		});
 	}
-	return { codes, mayHaveMore: findings.length >= engineLimit };
+	return { codes, mayHaveMore };
 }
 
 export function readCodeValue(code: CodeItem, typed: string): Parsed<string> {

@@ -9,7 +9,7 @@ import {
 } from "./labels";
 import { withPendingText, withResult } from "./openScan";
 import { readRecord } from "./records";
-import { searchTextOf } from "./summaries";
+import { searchTextOf } from "./savedRows";
 import { sampleDraft } from "./testing/drafts";
 import { fold } from "./typedInput";
 
@@ -121,7 +121,7 @@ function expectConsistent(scan, originals) {
 		const original = originals.find((label) => label.id === id);
 		expect(confidence).toBe(original?.confidence ?? null);
 		expect(edited).toBe(original !== undefined && original.name !== name);
-		expect(searchTextOf(scan)).toContain(fold(name));
+		expect(searchTextOf(scan).folded).toContain(fold(name));
 		return confidence === null || edited || confidence >= minConfidence;
 	});
 	expect(scan.shareText).toBe(shown.map(({ name }) => name).join(", "));

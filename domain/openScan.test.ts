@@ -50,7 +50,7 @@ test("whitespace can be saved but gives nothing to share", () => {
 test.each([
 	["label", labelResultOf([])],
 	["face", faceResultOf([], SAMPLE_IMAGE)],
-	["code", codeResultOf([], SAMPLE_IMAGE, 10)],
+	["code", codeResultOf([], SAMPLE_IMAGE)],
 ])("an empty %s scan can't be saved", (kind, result) => {
 	expect(lacksContent(sampleDraft(kind, result).scan)).toBe(true);
 });

@@ -40,7 +40,6 @@ const scans = [
 		codeResultOf(
 			[{ format: "qr", value: "https://example.com/menu", box }],
 			SAMPLE_IMAGE,
-			10,
 		),
 		"Poster",
 	],

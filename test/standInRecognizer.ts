@@ -37,7 +37,6 @@ export const FIXED_RESULTS: Results = {
 			{ format: "ean13", value: "4006381333931", box: [40, 300, 300, 120] },
 		],
 		IMAGE,
-		10,
 	),
 };
 

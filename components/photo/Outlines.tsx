@@ -7,9 +7,9 @@ import { Overlay } from "./Overlay";
 
 const LOOKS = {
 	block: { color: accents.text, width: 1, gap: 1, tint: 0 },
-	line: { color: palette.primary, width: 1.5, gap: 2.5, tint: 0 },
+	line: { color: palette.primary, width: 1.5, gap: 1.5, tint: 0 },
 	selected: { color: palette.primary, width: 0.5, gap: 0, tint: 0.22 },
-	unread: { color: palette.caution, width: 1.5, gap: 0, tint: 0.2 },
+	unread: { color: palette.caution, width: 1.5, gap: 1, tint: 0.2 },
 };
 
 type OutlinesProps = {

@@ -208,7 +208,7 @@ const styles = StyleSheet.create({
 	photoBeside: { flex: 1 },
 	editing: { flexGrow: 1, gap: 4 },
 	editingBeside: { flex: 1 },
-	tools: { flexDirection: "row" },
+	tools: { flexDirection: "row", flexWrap: "wrap" },
 	unread: { color: palette.caution },
 	grow: { flexGrow: 1 },
 	// A fixed height to grow from, so that the text's length never sizes the field.

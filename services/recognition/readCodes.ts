@@ -42,9 +42,7 @@ export async function readCodes(
 ): Promise<CodeResult> {
 	const pieces = await findInPieces(image, options);
 	const { limit } = engines.code;
-	return {
-		...codeResultOf(mergeCodePieces(pieces), image, limit),
-		// The engine's limit binds each piece, not their sum.
-		mayHaveMore: pieces.some(({ codes }) => codes.length >= limit),
-	};
+	// The engine's limit binds each piece, not their sum.
+	const mayHaveMore = pieces.some(({ codes }) => codes.length >= limit);
+	return codeResultOf(mergeCodePieces(pieces), image, mayHaveMore);
 }
