@@ -52,7 +52,11 @@ function Editing({
 	const onChangedElsewhere = useEffectEvent((id: string | null) => {
 		const { refusedFields, pendingText } = store.getState();
 		const holdsWork =
-			!saver.isIdle() || refusedFields.length > 0 || pendingText !== "";
+			naming ||
+			rescanner.busy ||
+			!saver.isIdle() ||
+			refusedFields.length > 0 ||
+			pendingText !== "";
 		if ((id ?? saver.id()) === saver.id() && !holdsWork) showStoredScan();
 	});
 	useEffect(

@@ -6,12 +6,12 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useState } from "react";
 import { OVER_LIST_OPTIONS } from "@/components/saved/coveredList";
+import { dismissTopDialog } from "@/components/ui/Panel";
 import { t } from "@/config/i18n";
 import { palette } from "@/constants/theme";
 import { bestEffort } from "@/services/bestEffort";
 import { saveParkedEdits, sweepFiles } from "@/services/saved/upkeep";
 import { system } from "@/services/system/system";
-import { useFeedback } from "@/stores/feedback";
 import { loadSettings } from "@/stores/settings";
 import { Capture } from "./Capture";
 import { CrashGuard } from "./CrashGuard";
@@ -40,9 +40,7 @@ export function ScreenStack() {
 	useEffect(() => {
 		if (!awayFromHome) return;
 		return system.catchBack(() => {
-			const { question } = useFeedback.getState();
-			if (question) question.answer(false);
-			else navigation.goBack();
+			if (!dismissTopDialog()) navigation.goBack();
 		});
 	}, [awayFromHome, navigation]);
 

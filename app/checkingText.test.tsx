@@ -101,6 +101,39 @@ test("Check text walks through doubts, unread lines and look-alikes with the pho
 	]).toEqual([true, false]);
 });
 
+test("each unread line is typed on a line of its own", async () => {
+	recognizeAs({
+		text: textResultOf(
+			[line("Pier 12", 40), line("", 90), line("", 140), line("Welcome", 190)],
+			{ width: 800, height: 600 },
+		),
+	});
+	await scanFromGallery("Text");
+	for (const typed of ["7 trains", "Mind the gap"]) {
+		await tap("Check text");
+		const [caret] = setSelection.mock.lastCall;
+		const { value } = field("Scanned text").props;
+		await type(
+			"Scanned text",
+			value.slice(0, caret) + typed + value.slice(caret),
+		);
+	}
+	expect(field("Scanned text").props.value.split(/\n+/)).toEqual([
+		"Pier 12",
+		"7 trains",
+		"Mind the gap",
+		"Welcome",
+	]);
+	expect(action("Check text")).toHaveTextContent("Check text");
+});
+
+test("undoing a cut brings the places to check back", async () => {
+	await scanFromGallery("Text");
+	await type("Scanned text", "");
+	await type("Scanned text", RECEIPT.fullText);
+	expect(action("Check text")).toHaveTextContent("3Check text");
+});
+
 test("an edited place clears, and the next tap skips no other", async () => {
 	await scanFromGallery("Text");
 	await tap("Check text");

@@ -10,7 +10,7 @@ import {
 	shownLabels,
 } from "./labels";
 import type { Results, ScanKind } from "./scan";
-import { revertText } from "./text/edits";
+import { editText, revertText } from "./text/edits";
 import { isBlank } from "./typedInput";
 
 type KindRules<Result> = {
@@ -42,7 +42,9 @@ export const KIND_RULES: { [Kind in ScanKind]: KindRules<Results[Kind]> } = {
 		savesEmpty: true,
 		isEdited: ({ fullText, originalText }) => fullText !== originalText,
 		revert: revertText,
-		afterRescan: (_, fresh) => fresh,
+		// With no print to replace it, what was typed stays.
+		afterRescan: (old, fresh) =>
+			isBlank(fresh.fullText) ? editText(fresh, old.fullText) : fresh,
 	},
 	label: {
 		shareText: (result) =>

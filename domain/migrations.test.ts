@@ -50,6 +50,36 @@ test("an edited and joined scan of format 1 gives its blocks as they are shown",
 	expect(blockTexts(revertText(result))).toEqual(BLOCKS);
 });
 
+test.each([
+	[
+		"one block kept and corrected",
+		["Thank you for coming", "Total 18.50\nCard 4111 2222", "See you soon"],
+		"Total 13.60\nCard [removed]",
+		["", "Total 13.60\nCard [removed]", ""],
+	],
+	[
+		"one block kept that starts like the first",
+		["I came\nby boat", "I left\nby train", "The end"],
+		"I left\nby train",
+		["", "I left\nby train", ""],
+	],
+	[
+		"two blocks swapped",
+		["North pier\nat ten", "Then", "South quay\nby noon"],
+		"South quay\nby noon\n\nThen\n\nNorth pier\nat ten",
+		["North pier\nat ten", "Then", "South quay\nby noon"],
+	],
+])(
+	"with %s, both formats give each block as shown",
+	(_, blocks, fullText, expected) => {
+		const edited = editText(samplePage(blocks), fullText);
+		expect([edited, migrated(edited)].map(blockTexts)).toEqual([
+			expected,
+			expected,
+		]);
+	},
+);
+
 test("after any edits and joins, in either format, ranges are storable and no two lines share text", () => {
 	const step = fc.record({
 		at: fc.nat(160),

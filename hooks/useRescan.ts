@@ -37,11 +37,12 @@ function withReading<Kind extends ScanKind>(
 	action: Action,
 ): OpenScan<Kind> | undefined {
 	const { isEmpty, revert, afterRescan } = KIND_RULES[open.scan.kind];
-	if (!isEmpty(fresh))
-		return replaceResult(open, afterRescan(open.scan.result, fresh));
-	// A photo with no print either way still turns, and keeps what was typed.
-	return action === "rotate" && isEmpty(revert(open.scan.result))
-		? open
+	// A photo with no print either way still turns.
+	const applies =
+		!isEmpty(fresh) ||
+		(action === "rotate" && isEmpty(revert(open.scan.result)));
+	return applies
+		? replaceResult(open, afterRescan(open.scan.result, fresh))
 		: undefined;
 }
 
@@ -51,7 +52,10 @@ async function confirm(
 	{ scan }: OpenScan,
 ): Promise<boolean> {
 	const cutsForGood = action === "crop" && !open.original;
-	if (action !== "rescan" && !cutsForGood && !hasEdits(open)) return true;
+	const keepsText =
+		scan.shareText === open.scan.shareText && open.refusedFields.length === 0;
+	if (action !== "rescan" && !cutsForGood && (keepsText || !hasEdits(open)))
+		return true;
 	const losses = describeLosses(open, scan.result);
 	if (cutsForGood) losses.push(t("losses.cutOff"));
 	if (!scan.shareText) losses.push(t("rescan.allHidden"));

@@ -32,15 +32,11 @@ function tellIfHidden(result: LabelResult, id: string): LabelResult {
 }
 
 export function LabelEditor({ result, edit, query }: EditorProps<"label">) {
-	const [renaming, setRenaming] = useState<string[]>([]);
+	const [renaming, setRenaming] = useState<string>();
 	const [deleted, setDeleted] = useState<LabelItem[]>([]);
 	const lastDeleted = deleted.at(-1);
 	const { knownThings } = engines.label;
 
-	const startRenaming = useCallback(
-		(id: string) => setRenaming((ids) => [...ids, id]),
-		[],
-	);
 	const remove = useCallback(
 		(label: LabelItem) => {
 			edit((old) => deleteLabel(old, label.id));
@@ -60,7 +56,7 @@ export function LabelEditor({ result, edit, query }: EditorProps<"label">) {
 	);
 
 	function stopRenaming(id: string): void {
-		setRenaming((ids) => ids.filter((other) => other !== id));
+		setRenaming((open) => (open === id ? undefined : open));
 		edit((now) => tellIfHidden(now, id));
 	}
 
@@ -77,14 +73,13 @@ export function LabelEditor({ result, edit, query }: EditorProps<"label">) {
 	const isFound = ({ name }: LabelItem) =>
 		Boolean(query && firstMatch(name, query));
 	const shown = result.labels.filter(
-		(label) =>
-			isShown(label, result.minConfidence) || renaming.includes(label.id),
+		(label) => isShown(label, result.minConfidence) || renaming === label.id,
 	);
 	const hiddenMatch = shown.some(isFound)
 		? undefined
 		: result.labels.find(isFound);
 	const rows = shown.map((label) =>
-		renaming.includes(label.id) ? (
+		renaming === label.id ? (
 			<RenameRow
 				key={label.id}
 				label={label}
@@ -98,7 +93,7 @@ export function LabelEditor({ result, edit, query }: EditorProps<"label">) {
 				label={label}
 				was={label.edited ? originalName(result, label.id) : undefined}
 				found={isFound(label)}
-				onRename={startRenaming}
+				onRename={setRenaming}
 				onRestore={restore}
 				onDelete={remove}
 			/>

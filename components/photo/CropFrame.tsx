@@ -94,7 +94,8 @@ function Grip({
 function sliderProps(edge: Edge, [left, top, width, height]: Box): ViewProps {
 	return {
 		accessible: true,
-		role: "slider",
+		// iOS does not know the role "slider".
+		accessibilityRole: "adjustable",
 		tabIndex: 0,
 		"aria-label": t(`crop.${edge}`),
 		"aria-valuemin": 0,

@@ -58,13 +58,16 @@ export function PhotoPane({
 	// A strip has no room for a column of controls, and a row would hide the print being followed.
 	const isStrip = viewport && viewport.height < 2.8 * TARGET;
 	const gesture = Gesture.Race(
-		Gesture.Pinch().runOnJS(true).withTestId("photo pinch").onStart(onEnlarge),
+		Gesture.Pinch()
+			.runOnJS(true)
+			.withTestId("photo pinch")
+			.onStart(() => busy || onEnlarge()),
 		Gesture.Tap()
 			.runOnJS(true)
 			.withTestId("photo tap")
 			.maxDistance(FINGER_REACH)
 			.onStart((tap) => {
-				if (camera)
+				if (camera && !busy)
 					onTap?.(
 						imagePointAt(camera, viewport, tap),
 						FINGER_REACH / camera.scale,
@@ -95,7 +98,11 @@ export function PhotoPane({
 				/>
 				{!(isStrip && focus) && controls}
 			</View>
-			{busy && <Busy label={t("processing.busy")} />}
+			{busy && (
+				<View style={[StyleSheet.absoluteFill, layout.untouchable]}>
+					<Busy label={t("processing.busy")} />
+				</View>
+			)}
 		</View>
 	);
 }

@@ -40,7 +40,7 @@ export function TextPhoto({
 	...pane
 }: TextPhotoProps) {
 	const store = useScanStore();
-	const { offset, unreadCorners } = useStore(caret);
+	const { offset, unreadLine } = useStore(caret);
 	// Edits move no print, so these hold for as long as the result does.
 	const [blocks] = useState(() => blockOutlines(result));
 	const [unread] = useState(() =>
@@ -49,7 +49,9 @@ export function TextPhoto({
 	const [copied, setCopied] = useState<TiltedBox[]>();
 	const atCaret =
 		offset === undefined ? undefined : focusAtCaret(result, offset);
-	const focus = unreadCorners ? unreadFocus(unreadCorners) : atCaret;
+	const focus = unreadLine
+		? unreadFocus(unreadLine.corners, unreadLine.typed)
+		: atCaret;
 	const corners = focus?.corners;
 	const line = useMemo(
 		() => (corners ? [tiltedBoxAround([corners])] : []),

@@ -5,7 +5,7 @@ import { EDITOR_FONT } from "@/constants/editorFont";
 import { palette, space } from "@/constants/theme";
 import { LENGTH_LIMITS } from "@/domain/scan";
 import { placesToCheck } from "@/domain/text/checks";
-import { editText, toggleJoin } from "@/domain/text/edits";
+import { toggleJoin } from "@/domain/text/edits";
 import { readWithin } from "@/domain/typedInput";
 import { useSideways } from "@/hooks/useSideways";
 import { useKeyboardHeight, useVisibleHeight } from "@/hooks/useVisibleHeight";
@@ -19,10 +19,10 @@ import { RoundAction } from "../ui/buttons";
 import { Frame } from "../ui/Frame";
 import { KeyboardOff, Pilcrow, SpellCheck } from "../ui/icons";
 import { layout } from "../ui/layout";
-import { revealCaret } from "../ui/selectRange";
 import { Tool } from "../ui/Tool";
 import { TextPhoto } from "./TextPhoto";
 import { useCaret } from "./useCaret";
+import { useTyping } from "./useTyping";
 
 // As the keyboard takes height, the photo becomes a strip, the tools replace the title, and the bar goes.
 const STRIP_BELOW = 548;
@@ -44,6 +44,7 @@ function Workspace({
 	const store = useScanStore();
 	const { input, caret, checkNext, selectionStart, fieldProps, onLeave } =
 		useCaret({ result, edit, query });
+	const editText = useTyping();
 	const sideways = useSideways();
 	const height = useVisibleHeight();
 	const keyboard = useKeyboardHeight();
@@ -178,7 +179,6 @@ function Workspace({
 								edit((old) => editText(old, text, selectionStart()))
 							}
 							onDone={onLeave}
-							onLayout={() => revealCaret(input.current)}
 							frameStyle={styles.grow}
 							style={styles.input}
 						/>

@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { t } from "@/config/i18n";
 import { textScale } from "@/constants/textSize";
 import { palette, RADIUS, space } from "@/constants/theme";
+import { useSideways } from "@/hooks/useSideways";
+import { useVisibleHeight } from "@/hooks/useVisibleHeight";
 import { useFeedback } from "@/stores/feedback";
 import { AppText } from "./AppText";
 import { Pill } from "./buttons";
@@ -16,17 +18,23 @@ const ABOVE_BAR = 76;
 /** The notice and the question that any part of the app may raise. */
 export function FeedbackLayer() {
 	const { notice, question } = useFeedback();
-	const { bottom } = useSafeAreaInsets();
+	const { top, bottom } = useSafeAreaInsets();
+	const sideways = useSideways();
+	// With the keyboard up, the foot of the screen is what is being typed.
+	const overHeader = useVisibleHeight() < (sideways ? 300 : 548);
 	return (
 		<>
 			<TapShield />
 			{/* Above the action bar and the keyboard, away from the fields and warnings at the top. */}
 			<KeyboardStickyView
+				enabled={!overHeader}
 				offset={{ opened: bottom }}
 				style={[
 					styles.noticePlace,
 					layout.untouchable,
-					{ bottom: bottom + ABOVE_BAR * textScale() },
+					overHeader
+						? { top: top + 4 }
+						: { bottom: bottom + ABOVE_BAR * textScale() },
 				]}
 			>
 				<View role="status" style={layout.centre}>

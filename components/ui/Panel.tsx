@@ -1,4 +1,9 @@
-import { type ReactNode, useLayoutEffect } from "react";
+import {
+	type ReactNode,
+	useEffect,
+	useEffectEvent,
+	useLayoutEffect,
+} from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -53,8 +58,23 @@ export function PanelBody({ title, onDismiss, children }: PanelProps) {
 	);
 }
 
+const openDialogs = new Set<() => void>();
+
+/** For a browser's Back, which no dialog hears by itself. False if none is open. */
+export function dismissTopDialog(): boolean {
+	const dismiss = [...openDialogs].at(-1);
+	dismiss?.();
+	return dismiss !== undefined;
+}
+
 /** A bottom panel over a screen, which holds focus. */
 export function Dialog({ onShow, ...props }: PanelProps & { onShow?(): void }) {
+	const onDismiss = useEffectEvent(props.onDismiss);
+	useEffect(() => {
+		const dismiss = () => onDismiss();
+		openDialogs.add(dismiss);
+		return () => void openDialogs.delete(dismiss);
+	}, []);
 	return (
 		<Modal
 			transparent

@@ -15,5 +15,10 @@ export function showStart(input: TextInput | null): void {
 	input?.setSelection(0, 0);
 }
 
-/** Phones keep the caret in view when a field changes its size. */
-export function revealCaret(_input: TextInput | null): void {}
+/** Scrolls a focused field back to its selection, as after a change of size. */
+export function revealSelection(
+	input: TextInput | null,
+	[start, end]: TextRange,
+): void {
+	if (input?.isFocused()) input.setSelection(start, end);
+}

@@ -10,7 +10,7 @@ export function selectRange(
 ): void {
 	elementOf(input)?.setSelectionRange(start, end);
 	elementOf(input)?.focus();
-	revealCaret(input);
+	revealSelection(input, [start, end]);
 }
 
 export function showStart(input: TextInput | null): void {
@@ -18,12 +18,15 @@ export function showStart(input: TextInput | null): void {
 }
 
 /** A text area neither scrolls to a selection made in code nor tells where it is, so a copy is measured. */
-export function revealCaret(input: TextInput | null): void {
+export function revealSelection(
+	input: TextInput | null,
+	[, end]: TextRange,
+): void {
 	const area = elementOf(input);
 	if (!area || area !== document.activeElement) return;
 	const copy = area.cloneNode() as HTMLTextAreaElement;
-	const restOfWord = area.value.slice(area.selectionEnd).search(/\s|$/);
-	copy.value = area.value.slice(0, area.selectionEnd + restOfWord);
+	const restOfWord = area.value.slice(end).search(/\s|$/);
+	copy.value = area.value.slice(0, end + restOfWord);
 	copy.style.cssText += `;position:fixed;overflow:hidden;border:0;padding-bottom:0;height:0;min-height:0;width:${area.clientWidth}px`;
 	area.after(copy);
 	const bottom = copy.scrollHeight;

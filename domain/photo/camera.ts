@@ -36,8 +36,12 @@ export function wholeImage(image: Size, viewport: Size): Camera {
 	};
 }
 
-export function unreadFocus(corners: Quad): PrintFocus {
-	return { corners, across: 0, down: 0.5, rows: 1, columns: 0 };
+/** In an unread line, after this many characters of it have been typed. */
+export function unreadFocus(corners: Quad, typed: number): PrintFocus {
+	const { width, height } = tiltedBoxAround([corners]);
+	const across =
+		(typed * height * CHARACTER_WIDTH) / LINE_HEIGHT / Math.max(1, width);
+	return { corners, across, down: 0.5, rows: 1, columns: 0 };
 }
 
 /** The line that holds the caret, or else the nearest one. */

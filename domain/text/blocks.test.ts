@@ -124,6 +124,14 @@ describe("after an edit, a tap gives", () => {
 		expect(tapEach(result)).toEqual(["Paid by", "[removed]", "Thanks"]);
 	});
 
+	test("a last line that was backspaced away with its break and typed again", () => {
+		const typed = ["Total 5\n", "Total 5", "Total 5\n", "Total 5\nCash"].reduce(
+			(result, text) => editText(result, `${text}\n\nThanks`),
+			samplePage(["Total 5\nCard", "Thanks"]),
+		);
+		expect(tapEach(typed)).toEqual(["Total 5\nCash", "Thanks"]);
+	});
+
 	test("nothing for the one of two twins that the caret removed", () => {
 		const twins = samplePage(["Tea", "Tea", "Cake"]);
 		expect(tapEach(editText(twins, "Tea\n\nCake", 0))).toEqual([

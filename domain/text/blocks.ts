@@ -11,17 +11,25 @@ import { isPlaced } from "./ranges";
 export function textOfLines(
 	{ fullText, lines }: TextResult,
 	chosen: LineItem[],
+	{ toParagraphEnd = false } = {},
 ): string {
 	const isChosen = new Set(chosen);
 	const runs: [start: number, end: number][] = [];
+	function runOn(limit: number): void {
+		const run = runs[runs.length - 1];
+		if (toParagraphEnd)
+			run[1] += fullText.slice(run[1], limit).search(/\n\s*\n|$/);
+	}
 	let inRun = false;
 	for (const line of lines
 		.filter(isPlaced)
 		.sort((a, b) => a.range[0] - b.range[0])) {
 		if (isChosen.has(line) && inRun) runs[runs.length - 1][1] = line.range[1];
 		else if (isChosen.has(line)) runs.push([line.range[0], line.range[1]]);
+		else if (inRun) runOn(line.range[0]);
 		inRun = isChosen.has(line);
 	}
+	if (inRun) runOn(fullText.length);
 	return runs
 		.map(([start, end]) => {
 			const text = fullText.slice(start, end).trim();
@@ -33,11 +41,12 @@ export function textOfLines(
 		.join("\n");
 }
 
-/** Empty once the block's text has been removed. */
+/** With any lines typed at its foot. Empty once the block's text has been removed. */
 export function textOfBlock(result: TextResult, block: number): string {
 	return textOfLines(
 		result,
 		result.lines.filter((line) => line.block === block),
+		{ toParagraphEnd: true },
 	);
 }
 

@@ -1,6 +1,7 @@
 import type { TextRange } from "../findings";
 import type { Quad } from "../geometry";
 import type { Mark, TextResult } from "../scan";
+import { spliceTyped } from "./ranges";
 
 /** A doubtful word, or a line that could not be read, which has corners and an empty range. */
 export type Place = Mark & { corners?: Quad };
@@ -21,4 +22,29 @@ export function passPlace(result: TextResult, place: TextRange): TextResult {
 		doubts: result.doubts.map(pass),
 		unread: result.unread.map(pass),
 	};
+}
+
+/** Parts an unread line's place from the words beside it, so that the line can be typed in. */
+export function makeRoom(
+	result: TextResult,
+	place: Place,
+): { result: TextResult; caret: number } {
+	const [at] = place.range;
+	const [before = "\n", after = "\n"] = [
+		result.fullText[at - 1],
+		result.fullText[at],
+	];
+	const separator = before === "\n" || after === "\n" ? "\n" : " ";
+	const [lead, tail] = [before, after].map((side) =>
+		/\S/.test(side) ? separator : "",
+	);
+	const parted = spliceTyped(result, [
+		{ from: at, to: at, insert: lead + tail },
+	]);
+	const caret = at + lead.length;
+	const range: TextRange = [caret, caret];
+	const unread = parted.unread.map((mark) =>
+		mark.originalRange === place.originalRange ? { ...mark, range } : mark,
+	);
+	return { result: { ...parted, unread }, caret };
 }

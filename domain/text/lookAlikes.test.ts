@@ -3,12 +3,17 @@ import { lookAlikeRanges } from "./lookAlikes";
 const marked = (text) =>
 	lookAlikeRanges(text).map((range) => text.slice(...range));
 
-test.each(["SN-40O7B", "0e0f", "(Kq7lPz!)", "xQlIpRw", "GB29NWBK6016"])(
-	"%s is marked",
-	(word) => {
-		expect(marked(`Use ${word} here`)).toEqual([word]);
-	},
-);
+test.each([
+	"SN-40O7B",
+	"0e0f",
+	"1O5",
+	"XKOIL-PQWOI-ZZOIL",
+	"(Kq7lPz!)",
+	"xQlIpRw",
+	"GB29NWBK6016",
+])("%s is marked", (word) => {
+	expect(marked(`Use ${word} here`)).toEqual([word]);
+});
 
 test("prose, numbers, quantities and serials without look-alikes are not marked", () => {
 	expect(

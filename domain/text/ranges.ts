@@ -120,63 +120,88 @@ function moveLine(
 	return { ...line, range };
 }
 
-/** A removed line that comes back letter for letter, as with paste or the keyboard's undo, is placed again. */
+/** A line that turns up elsewhere letter for letter, as when it is cut and pasted, is placed there. */
 function placePastedLines(
-	lines: LineItem[],
+	{ lines, fullText, originalText }: TextResult,
 	changes: Change[],
-	{ fullText, originalText }: Pick<TextResult, "fullText" | "originalText">,
 ): LineItem[] {
-	const pastes = changes.filter(({ insert }) => insert.length > 1);
-	if (pastes.length === 0 || lines.every(isPlaced)) return lines;
-	const textOf = (line: LineItem) => originalText.slice(...line.originalRange);
-	const pasted = new Map<string, number[]>();
-	for (const { at, insert } of pastes)
-		for (const row of insert.matchAll(/\S(.*\S)?/g))
-			pasted.set(row[0], [...(pasted.get(row[0]) ?? []), at + row.index]);
-	const taken = new Set(lines.map(({ range }) => range?.[0]));
-	const starts: number[] = [];
-	const placed = lines.map((line): LineItem => {
-		const start = line.range
-			? undefined
-			: pasted.get(textOf(line))?.find((offset) => !taken.has(offset));
-		if (start === undefined) return line;
+	const pasted = changes
+		.filter(({ insert }) => insert.length > 1)
+		.map((change) => ({ ...change, from: change.at, to: endOf(change) }));
+	if (pasted.length === 0) return lines;
+	const rowStarts = new Map<string, number[]>();
+	for (const { 0: row, index } of fullText.matchAll(/\S(.*\S)?/g))
+		if (touching(pasted, [index, index + row.length]).length > 0)
+			rowStarts.set(row, [...(rowStarts.get(row) ?? []), index]);
+
+	const printed = (line: LineItem) => originalText.slice(...line.originalRange);
+	const isIntact = (line: LineItem) =>
+		isPlaced(line) && fullText.slice(...line.range) === printed(line);
+	const taken = new Set(lines.filter(isIntact).map(({ range }) => range?.[0]));
+	const moved = new Map<LineItem, TextRange>();
+	for (const line of lines.filter((each) => !isIntact(each))) {
+		const text = printed(line);
+		const start = rowStarts
+			.get(text.split("\n", 1)[0])
+			?.find(
+				(offset) => !taken.has(offset) && fullText.startsWith(text, offset),
+			);
+		if (start === undefined) continue;
 		taken.add(start);
-		starts.push(start);
-		return { ...line, range: [start, start + textOf(line).length] };
-	});
-	// The line that took in the whole paste gives those lines up.
-	starts.sort((a, b) => a - b);
-	return placed.map((line, index) => {
-		if (!isPlaced(line) || line !== lines[index]) return line;
+		moved.set(line, [start, start + text.length]);
+	}
+
+	// A line that took in the paste gives those lines up.
+	const claims = [...moved.values()].sort((a, b) => a[0] - b[0]);
+	return lines.map((line) => {
+		const range = moved.get(line);
+		if (range) return { ...line, range };
+		if (!isPlaced(line)) return line;
 		const [start, end] = line.range;
-		const next = starts.find((offset) => offset > start && offset < end);
-		if (next === undefined) return line;
-		const { length } = fullText.slice(start, next).trimEnd();
-		return { ...line, range: [start, start + length] };
+		const claim = claims.find(([from, to]) => from < end && to > start);
+		if (!claim) return line;
+		const { length } = fullText.slice(start, claim[0]).trimEnd();
+		return { ...line, range: length > 0 ? [start, start + length] : null };
 	});
 }
 
-function moveMark<Item extends Mark>(
-	mark: Item,
-	changes: Change[],
-	clearsEdited: boolean,
-): Item {
+function moveDoubt(mark: Mark, changes: Change[], clearsEdited: boolean): Mark {
 	const [start, end] = mark.range;
 	if (end < changes[0].from) return mark;
 	const edited = touching(changes, mark.range).some(
 		({ from, to, insert }) => (from < end && to > start) || /\S/.test(insert),
 	);
 	const from = moveOffset(changes, start, (change) =>
-		change.to === start && start < end ? endOf(change) : change.at,
+		change.to === start ? endOf(change) : change.at,
 	);
 	const to = moveOffset(changes, end, (change) =>
 		change.from === end ? change.at : endOf(change),
 	);
 	return {
 		...mark,
-		range: [from, start === end ? from : to],
+		range: [from, Math.max(from, to)],
 		checked: mark.checked || (clearsEdited && edited),
 	};
+}
+
+/** Words typed where unread lines belong, clear of other words, stand for the first of those lines. */
+function moveUnread(
+	{ unread, fullText }: TextResult,
+	changes: Change[],
+): TextResult["unread"] {
+	return unread.map((mark, index) => {
+		const [at] = mark.range;
+		const typedIn =
+			unread[index - 1]?.range[0] !== at &&
+			!/\S/.test(fullText.slice(Math.max(0, at - 1), at + 1)) &&
+			touching(changes, mark.range).some(({ insert }) => /\S/.test(insert));
+		const offset = moveOffset(changes, at, endOf);
+		return {
+			...mark,
+			range: [offset, offset],
+			checked: mark.checked || typedIn,
+		};
+	});
 }
 
 /** Forgets the joins that an edit touched. A mended word is split again only while all of it is unchanged. */
@@ -202,7 +227,7 @@ export function spliceTyped(result: TextResult, splices: Splice[]): TextResult {
 	const joins = moveJoins(result.joins ?? [], changes, result.fullText);
 	return {
 		...moved,
-		lines: placePastedLines(moved.lines, changes, moved),
+		lines: placePastedLines(moved, changes),
 		// With nothing left to undo, Join lines is off again.
 		joins: joins.length > 0 ? joins : null,
 	};
@@ -230,7 +255,7 @@ function withChanges(
 		lines: result.lines.map((line) =>
 			isPlaced(line) ? moveLine(line, changes, owners) : line,
 		),
-		doubts: result.doubts.map((mark) => moveMark(mark, changes, clearsEdited)),
-		unread: result.unread.map((mark) => moveMark(mark, changes, clearsEdited)),
+		doubts: result.doubts.map((mark) => moveDoubt(mark, changes, clearsEdited)),
+		unread: moveUnread(result, changes),
 	};
 }

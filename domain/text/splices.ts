@@ -4,7 +4,11 @@ import { diffArrays } from "diff/lib/diff/array.js";
 export type Splice = { from: number; to: number; insert: string };
 
 /** A diff's cost grows with the square of this. Past it, the text counts as replaced. */
-const MAX_CHANGED_WORDS = 1000;
+const MAX_CHANGED_TOKENS = 1000;
+const LINE = /\S(.*\S)?/g;
+const WORD = /\S+/g;
+/** Unrelated texts share a few words by chance, but less than this part of their letters. */
+const MIN_SHARED = 1 / 3;
 
 export function applySplices(text: string, splices: Splice[]): string {
 	let spliced = "";
@@ -16,15 +20,20 @@ export function applySplices(text: string, splices: Splice[]): string {
 	return spliced + text.slice(copied);
 }
 
-/** The same change, without the characters that it leaves alone at either end. */
-function narrowed(text: string, { from, to, insert }: Splice): Splice {
+/** The same change, without the characters that it leaves alone at either end, or just those that match `only`. */
+function narrowed(
+	text: string,
+	{ from, to, insert }: Splice,
+	only?: RegExp,
+): Splice {
+	const same = (a: string, b: string) => a === b && (!only || only.test(a));
 	const shorter = Math.min(to - from, insert.length);
 	let head = 0;
-	while (head < shorter && text[from + head] === insert[head]) head++;
+	while (head < shorter && same(text[from + head], insert[head])) head++;
 	let tail = 0;
 	while (
 		tail < shorter - head &&
-		text[to - 1 - tail] === insert[insert.length - 1 - tail]
+		same(text[to - 1 - tail], insert[insert.length - 1 - tail])
 	)
 		tail++;
 	return {
@@ -64,62 +73,75 @@ function aligned(longer: string, splice: Splice, caret?: number): Splice {
 	};
 }
 
-/** The words that a range touches, whole. */
-function wordsAround(text: string, from: number, to: number) {
-	let [start, end] = [from, to];
-	while (/\S/.test(text[start - 1] ?? "")) start--;
-	while (/\S/.test(text[end] ?? "")) end++;
-	return [...text.slice(start, end).matchAll(/\S+/g)].map((match) => ({
-		text: match[0],
-		at: start + match.index,
-	}));
+/** The same change, over the whole lines that it touches. */
+function widened(text: string, { from, to, insert }: Splice): Splice {
+	const start = text.slice(0, from).lastIndexOf("\n") + 1;
+	const end = `${text}\n`.indexOf("\n", to);
+	return {
+		from: start,
+		to: end,
+		insert: text.slice(start, from) + insert + text.slice(to, end),
+	};
 }
 
-/** Splits a replacement line by line, if it keeps every line break. */
-function splitByLines(before: string, splice: Splice): Splice[] {
-	// Lines and the breaks between them alternate.
-	const [old, fresh] = [
-		before.slice(splice.from, splice.to),
-		splice.insert,
-	].map((text) => text.split(/(\n+)/));
-	if (old.length !== fresh.length) return [splice];
-	let to = splice.from;
-	return old.map((part, index) => {
-		to += part.length;
-		return { from: to - part.length, to, insert: fresh[index] };
-	});
-}
+const lengthOf = (tokens: RegExpExecArray[]) =>
+	tokens.reduce((sum, [token]) => sum + token.length, 0);
 
-/** Splits a replacement at the words that it keeps, by a Myers diff. */
-function splitByWords(before: string, after: string, whole: Splice): Splice[] {
-	const end = whole.from + whole.insert.length;
-	const old = wordsAround(before, whole.from, whole.to);
-	const fresh = wordsAround(after, whole.from, end);
+/** Splits a replacement at the tokens that it keeps, by a Myers diff. */
+function splitAtKept(
+	text: string,
+	whole: Splice,
+	token: RegExp,
+	minShared = 0,
+): Splice[] {
+	const old = [...text.slice(whole.from, whole.to).matchAll(token)];
+	const fresh = [...whole.insert.matchAll(token)];
 	const changes =
 		diffArrays(old, fresh, {
-			comparator: (a, b) => a.text === b.text,
-			maxEditLength: MAX_CHANGED_WORDS,
+			comparator: (a, b) => a[0] === b[0],
+			maxEditLength: MAX_CHANGED_TOKENS,
 		}) ?? [];
 	const kept = changes.flatMap(({ added, removed, value }) =>
 		added || removed ? [] : value,
 	);
-	// Unrelated texts share a few words by chance.
-	if (2 * kept.length <= Math.min(old.length, fresh.length)) return [whole];
+	if (lengthOf(kept) < minShared * Math.min(lengthOf(old), lengthOf(fresh)))
+		return [whole];
 
 	const splices: Splice[] = [];
-	let [oldIndex, freshIndex, from, insertFrom] = [0, 0, 0, 0];
+	let [oldIndex, freshIndex, from, insertFrom] = [0, 0, whole.from, 0];
 	for (const { added, removed, value } of changes)
-		for (const { text } of value) {
+		for (const [{ length }] of value) {
 			if (!added && !removed) {
-				const [to, insertTo] = [old[oldIndex].at, fresh[freshIndex].at];
-				splices.push({ from, to, insert: after.slice(insertFrom, insertTo) });
-				[from, insertFrom] = [to + text.length, insertTo + text.length];
+				const to = whole.from + old[oldIndex].index;
+				const insertTo = fresh[freshIndex].index;
+				splices.push({
+					from,
+					to,
+					insert: whole.insert.slice(insertFrom, insertTo),
+				});
+				[from, insertFrom] = [to + length, insertTo + length];
 			}
 			if (!added) oldIndex++;
 			if (!removed) freshIndex++;
 		}
-	splices.push({ from, to: before.length, insert: after.slice(insertFrom) });
-	return splices;
+	return [
+		...splices,
+		{ from, to: whole.to, insert: whole.insert.slice(insertFrom) },
+	];
+}
+
+/** Splits a replacement line by line, if it keeps every line break. */
+function splitAtBreaks(text: string, splice: Splice): Splice[] {
+	// Lines and the breaks between them alternate.
+	const [old, fresh] = [text.slice(splice.from, splice.to), splice.insert].map(
+		(part) => part.split(/(\n+)/),
+	);
+	if (old.length !== fresh.length) return [splice];
+	let to = splice.from;
+	return old.map((part, index) => {
+		to += part.length;
+		return narrowed(text, { from: to - part.length, to, insert: fresh[index] });
+	});
 }
 
 /** What turned one text into the other. `caret` is where the selection began, if that is known. */
@@ -132,8 +154,13 @@ export function splicesBetween(
 	const whole = narrowed(before, { from: 0, to: before.length, insert: after });
 	if (whole.insert === "") return [aligned(before, whole, caret)];
 	if (whole.from === whole.to) return [aligned(after, whole, caret)];
-	return splitByWords(before, after, whole)
-		.flatMap((splice) => splitByLines(before, narrowed(before, splice)))
-		.map((splice) => narrowed(before, splice))
-		.filter(({ from, to, insert }) => from < to || insert !== "");
+	return (
+		splitAtKept(before, widened(before, whole), LINE)
+			.flatMap((splice) => splitAtKept(before, splice, WORD, MIN_SHARED))
+			// Across lines, a letter that two words share is chance.
+			.flatMap((splice) =>
+				splitAtBreaks(before, narrowed(before, splice, /\s/)),
+			)
+			.filter(({ from, to, insert }) => from < to || insert !== "")
+	);
 }

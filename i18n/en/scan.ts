@@ -75,7 +75,7 @@ export const scan = {
 		allChecked: "Nothing left to check",
 		unread_one: "{{count}} line couldn't be read",
 		unread_other: "{{count}} lines couldn't be read",
-		typeUnread: "This line couldn't be read. Type it in.",
+		typeUnread: "Type the marked line",
 	},
 	photo: {
 		enlarge: "Enlarge photo",
