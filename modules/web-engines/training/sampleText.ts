@@ -78,9 +78,12 @@ const name: Token = (random, corpus) => {
 const foreignPhrase: Token = (random, corpus) => {
 	const language = random.pick(LATIN_LANGUAGES);
 	const phrase = [0, 1, 2].map(() => corpus.word(language)).join(" ");
-	const frames = { french: "«_» l'_ d'_ L'_", spanish: "¿_? ¡_!" }[language];
-	return frames && random.chance(0.35)
-		? random.pick(frames.split(" ")).replace("_", phrase)
+	const frames = {
+		french: "«_»|« _ »|l'_|l'_|d'_|L'_|_ ?|_ :",
+		spanish: "¿_?|¡_!",
+	}[language];
+	return frames && random.chance(0.6)
+		? random.pick(frames.split("|")).replace("_", phrase)
 		: punctuated(random, phrase);
 };
 
@@ -100,7 +103,7 @@ const MIXES: Record<Medium, Mix> = {
 		[18, word],
 		[10, ligatureWord],
 		[4, title],
-		[10, name],
+		[4, name],
 		[7, foreignPhrase],
 		[5, tokens.amount],
 		[5, tokens.number],
@@ -113,7 +116,7 @@ const MIXES: Record<Medium, Mix> = {
 		[10, prose],
 		[6, word],
 		[6, title],
-		[8, name],
+		[4, name],
 		[4, foreignPhrase],
 		[7, tokens.amount],
 		[7, tokens.number],
@@ -220,7 +223,7 @@ export function sampleText(
 		[11, () => [span(tokens.tableCell)]],
 		[medium === "screen" ? 8 : 2, () => [span(tokens.identifier)]],
 		[medium === "receipt" ? 0 : 4, () => [span(tokens.fraction)]],
-		[medium === "receipt" ? 0 : 3, () => [span(name)]],
+		[medium === "receipt" ? 0 : 2, () => [span(name)]],
 		[4, () => [span(tokens.amount)]],
 		[4, () => [span(tokens.listMarker), space, span(title), space, text(3)]],
 		[3.5, () => [otherScript(random, corpus, length)]],

@@ -57,7 +57,7 @@ export const number = fromTemplates(
 	"¤D/¤D/20¤D  ¤D-¤D-¤D  20¤D-¤D-¤D  ¤D.¤D.19¤D  ¤D:¤D  ¤d:¤D PM  ¤D:¤D:¤D  ¤dpm  19¤D  20¤D",
 	"+¤D (0)¤D ¤D¤D ¤D¤D  (¤D¤d) ¤D¤d-¤D¤D  0¤d-¤D¤D ¤D¤D  ¤D¤D ¤D¤D ¤D¤D  ¤D¤D¤D¤D¤D¤D  000¤D¤D  ¤d0000¤D  ¤d111¤D  ¤D888",
 	"¤A¤A¤D ¤A¤A¤A¤A ¤D¤D ¤D  ¤A¤A¤d ¤d¤A¤A  ¤d¤A ¤D¤d ¤A¤A¤d ¤D  #¤D¤D  No. ¤n  ¤n¤A  ¤A¤n",
-	"¤d.¤d  ¤d.¤d.¤n  p. ¤n  [¤n]  (¤a)  (¤r)  ¤r  § ¤n  ¤n–¤n  ¤nth  1st  ****¤D¤D  (¤d:¤n,000)",
+	"¤d.¤d  ¤d.¤d.¤n  p. ¤n  [¤n]  (¤a)  (¤r)  ¤r  ¤W II,  ¤W III  I¤a¤a¤a  (¤A¤n)  § ¤n  ¤n–¤n  ¤nth  1st  ****¤D¤D  (¤d:¤n,000)",
 );
 
 export const fraction = fromTemplates(

@@ -59,6 +59,15 @@ test("punctuation is not dropped to make a word", () => {
 	expect(decode("I", { "'": 0.7, "": 0.3 }, "l", "", "l")).toBe("I'll");
 });
 
+test("a French article is not the English I", () => {
+	expect(decode(..."I'eau I've")).toBe("l'eau I've");
+});
+
+test("a faint accent on an English word is a speck, and on another word it is kept", () => {
+	expect(decode("t", { ó: 0.95, o: 0.05 }, ..."tal")).toBe("total");
+	expect(decode(..."le", { ó: 0.95, o: 0.05 }, "n")).toBe("león");
+});
+
 describe("a word's probability", () => {
 	const probabilities = (...steps: Step[]) =>
 		wordsOf(...steps).map(({ probability }) => Number(probability.toFixed(2)));

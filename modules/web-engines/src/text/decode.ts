@@ -14,7 +14,17 @@ const BEAM_WIDTH = 6;
 const BEAM_FLOOR = 1e-4;
 /** Keeps spelling from dropping a hyphen or an apostrophe to make one word of two. */
 const PUNCTUATION_BOOST = 5;
-const STRAY_SPACE_COST = 3;
+const SPACE_BEFORE_COSTS: Record<string, number> = {
+	";": 3,
+	",": 3,
+	")": 3,
+	":": 1.5,
+};
+/** An opening bracket or a web address: only a clear space ends these. */
+const UNFINISHED = /\($|^(https?:|www\.)(.*[^/]|\/*)$/;
+const UNFINISHED_COST = 4;
+/** French and Italian l', which many fonts draw like the start of I'll and I've. */
+const ELIDED_ARTICLE = /^I(?='(?!ll|ve)\p{Ll}{2})/u;
 const ALPHANUMERIC = /[\p{L}\d]/u;
 
 type Prefix = {
@@ -54,7 +64,7 @@ export function decodeWords(
 			const [before, after] = [spaceSteps[at - 1], spaceSteps[at]];
 			const isLast = at === text.trim().split(" ").length - 1;
 			return {
-				text: word,
+				text: word.replace(ELIDED_ARTICLE, "l"),
 				familiar: spelling.isFamiliar(word),
 				probability:
 					wordProbability(steps.slice(at && before + 1, after), word) *
@@ -66,13 +76,11 @@ export function decodeWords(
 
 /** Old books and monospaced fonts leave gaps beside marks that look like spaces. */
 function spacingCost(text: string, next: string): number {
-	const isStray =
-		next === " "
-			? /^(https?:|www\.)(.*[^/]|\/*)$/.test(
-					text.slice(text.lastIndexOf(" ") + 1),
-				)
-			: ";,)".includes(next) && text.endsWith(" ");
-	return isStray ? STRAY_SPACE_COST : 0;
+	if (next !== " ")
+		return text.endsWith(" ") ? (SPACE_BEFORE_COSTS[next] ?? 0) : 0;
+	return UNFINISHED.test(text.slice(text.lastIndexOf(" ") + 1))
+		? UNFINISHED_COST
+		: 0;
 }
 
 function extended(

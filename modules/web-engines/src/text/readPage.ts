@@ -17,7 +17,7 @@ export type ReadStrips = (strips: Strip[]) => Promise<LineReading[]>;
 
 /** How many lines decide which way up the page is. */
 const SAMPLE_LINES = 4;
-const UPRIGHT_CONFIDENCE = 0.9;
+const CLEAR_CONFIDENCE = 0.9;
 const RETRY_BELOW_CONFIDENCE = 0.93;
 /** One or two characters look like something from any side. */
 const MIN_EVIDENCE = 2;
@@ -30,7 +30,7 @@ const UPRIGHT_BIAS = 1.3;
 /** In line heights. CTC needs a blank step between double letters, so narrower print is stretched to this. */
 const CHARACTER_WIDTH = 0.37;
 const MAX_STRETCH = 1.6;
-const RETRY_ABOVE_STRETCH = 1.13;
+const RETRY_ABOVE_STRETCH = 1.25;
 
 /** The stretch that the print of these readings needs. */
 function stretchFor(...readings: LineReading[]): number {
@@ -85,9 +85,10 @@ async function findWayUp(strips: Strip[], angle: number, read: ReadStrips) {
 	const sample = await read(strips);
 	const level = isLevel(angle);
 	const clear = sample.filter(
-		({ confidence }) => confidence >= UPRIGHT_CONFIDENCE,
+		({ confidence }) => confidence >= CLEAR_CONFIDENCE,
 	);
-	if (level && clear.length > sample.length / 2) return { quarters: 0, sample };
+	if (level && clear.length >= sample.length / 2)
+		return { quarters: 0, sample };
 	const flipped = await read(strips.map((strip) => turnStrip(strip, 2)));
 	return evidence(...flipped) > evidence(...sample) * (level ? UPRIGHT_BIAS : 1)
 		? { quarters: 2, sample: flipped }
@@ -127,6 +128,7 @@ async function retryDoubtful(
 		if (retry.strip.angle === first.strip.angle)
 			best[at] = { ...retry, strip: first.strip };
 		else if (
+			retry.confidence >= CLEAR_CONFIDENCE &&
 			evidence(retry) > Math.max(MIN_EVIDENCE, UPRIGHT_BIAS * evidence(first))
 		)
 			best[at] = retry;

@@ -26,6 +26,13 @@ const MID_GREY = [127.5, 127.5, 127.5];
 const MIN_STEPS = 4;
 /** About 350 characters. It bounds the time that a rule or a border can take. */
 const MAX_STEPS = 700;
+/** A line of this confidence is Latin print, whatever one worn letter looks like. */
+const MOSTLY_LATIN = 0.7;
+
+function keepLetters(word: DecodedWord): DecodedWord {
+	const text = word.text.replaceAll(UNREADABLE, "");
+	return text && text !== word.text ? { ...word, text, probability: 0 } : word;
+}
 
 function withoutLeadingDots([first, ...rest]: DecodedWord[]): DecodedWord[] {
 	if (!first) return [];
@@ -53,7 +60,9 @@ export function recognizeLine(
 	const confidence = inked
 		.filter(([character]) => character !== UNREADABLE)
 		.reduce((sum, [, probability]) => sum + probability / inked.length, 0);
-	const words = decodeWords(steps, spelling);
+	const words = decodeWords(steps, spelling).map((word) =>
+		confidence >= MOSTLY_LATIN ? keepLetters(word) : word,
+	);
 	return {
 		strip,
 		words: strip.afterLeader ? withoutLeadingDots(words) : words,

@@ -9,12 +9,14 @@ const UNKNOWN_LETTER_COST = 0.1;
 const LOOK_ALIKE_COST = 2.5;
 /** Training draws accents far more often than print has them. */
 const ACCENT_COST = 1;
+const SPECK_COST = 3;
 const UNIT_COST = 1.5;
 const CODE_COST = 2.5;
 const ODD_CASE_COST = 2;
 
 const WORD = /^\p{L}+$/u;
 const ACCENTED = /[^a-z]/i;
+const HEXADECIMAL = /^[\da-f]+$/i;
 const NUMBER = /^\d*$/;
 /** As in 5l, 12pm, 3rd and 500ML. A trailing O is a zero, and 00Cl is 00C1. */
 const NUMBER_WITH_UNIT = /^\d+(?:[a-np-z]{1,3}|oz|[A-HJ-NP-Z]{1,3}|[km][A-Z])$/;
@@ -58,17 +60,37 @@ export function spellingOf(lists: WordLists): Spelling {
 function costOf(run: string, rarities: Map<string, number>): number {
 	if (NUMBER.test(run)) return 0;
 	if (NUMBER_WITH_UNIT.test(run)) return UNIT_COST;
-	if (!WORD.test(run)) {
-		const lookAlikes = run.replace(SYLLABLES, "").match(LOOK_ALIKE) ?? [];
-		return CODE_COST + LOOK_ALIKE_COST * lookAlikes.length;
-	}
-	const rarity = rarities.get(run.toLowerCase());
+	if (!WORD.test(run)) return mixedCost(run, rarities);
+	const word = run.toLowerCase();
+	const rarity = rarities.get(word);
 	const caseCost = ODD_CASE.test(run) ? ODD_CASE_COST : 0;
 	if (rarity !== undefined) return caseCost + rarity * RARITY_COST;
 	return (
 		caseCost +
 		UNKNOWN_COST +
 		UNKNOWN_LETTER_COST * run.length +
-		(ACCENTED.test(run) ? ACCENT_COST : 0)
+		accentCost(word, rarities)
 	);
+}
+
+function mixedCost(run: string, rarities: Map<string, number>): number {
+	const lookAlikes = run.replace(SYLLABLES, "").match(LOOK_ALIKE) ?? [];
+	const asWord = run.toLowerCase().replaceAll("0", "o");
+	const isMisreadWord =
+		run.length > 2 &&
+		!HEXADECIMAL.test(run) &&
+		["i", "l"].some((letter) => rarities.has(asWord.replaceAll("1", letter)));
+	return (
+		CODE_COST + LOOK_ALIKE_COST * (lookAlikes.length + Number(isMisreadWord))
+	);
+}
+
+function accentCost(word: string, rarities: Map<string, number>): number {
+	if (!ACCENTED.test(word)) return 0;
+	// English borrows words with é, as in café. Other marks on an English word are mostly specks.
+	const plain = word.replace(
+		/[^a-zé]/g,
+		(letter) => letter.normalize("NFD")[0],
+	);
+	return word.length > 4 && rarities.has(plain) ? SPECK_COST : ACCENT_COST;
 }

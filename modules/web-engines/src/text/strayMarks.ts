@@ -21,6 +21,7 @@ const MAX_CLIPPED = { length: 1.6, height: 0.75 };
 const MAX_END_GAP = 0.55;
 /** How far above or below a line a mark may stand. */
 const MAX_ROW_DISTANCE = 5;
+const BETWEEN_ROWS = { from: 0.42, to: 0.75 };
 /** More marks than this for each line are a texture or a picture. */
 const MAX_MARKS_PER_LINE = 2;
 
@@ -67,6 +68,20 @@ function isAmong(lines: Strip[], { centre }: Strip, height: number): boolean {
 	});
 }
 
+/** A character has bare paper above and below it, and a fleck of texture has other flecks. */
+function isCrowded(mark: Strip, marks: Strip[], height: number): boolean {
+	return marks.some(({ centre }) => {
+		if (Math.abs(centre.x - mark.centre.x) > 2 * height) return false;
+		const { along, down } = offsetIn(mark, centre);
+		const rows = Math.abs(down) / height;
+		return (
+			Math.abs(along) < height &&
+			rows > BETWEEN_ROWS.from &&
+			rows < BETWEEN_ROWS.to
+		);
+	});
+}
+
 function followsLeader(line: Strip, dots: Strip[]): boolean {
 	const length = 1.6 * line.height;
 	const centre = pointIn(line, -(line.length + length) / 2, 0);
@@ -109,7 +124,8 @@ export function withStrayMarks(image: RgbaImage, detected: Strip[]): Strip[] {
 		if (
 			!absorb(lone, mark) &&
 			mark.height >= MIN_CHARACTER_HEIGHT * height &&
-			isAmong(lines, mark, height)
+			isAmong(lines, mark, height) &&
+			!isCrowded(mark, apart, height)
 		)
 			lone.push({
 				...mark,

@@ -27,8 +27,14 @@ async function scan(pool: Pool, file: Blob, { signal, live }: FindOptions) {
 			);
 			return pool[0].call((api) => api.findLines(plan, joinBands(plan, parts)));
 		},
+		// Two calls wait at each worker, so that it need not idle while the page is busy.
 		read: (strips) =>
-			shareJobs(pool, strips, (api, strip) => api.read(strip), signal),
+			shareJobs(
+				[...pool, ...pool],
+				strips,
+				(api, strip) => api.read(strip),
+				signal,
+			),
 	});
 }
 

@@ -17,15 +17,15 @@ const MIN_UNREADABLE_ELONGATION = 2.5;
 const MIN_UNREADABLE_CHARACTERS = 4;
 /** In line heights. */
 const ICON_HEIGHT = 1.4;
-/** The share of a strip's height that is bare paper around the print. */
-const MARGIN = 0.25;
+/** In strip heights: the bare paper around the print, which the reported outline leaves out. */
+const MARGIN = { across: 0.25, along: 0.42 };
 
 export const textOf = ({ words }: LineReading) =>
 	words.map(({ text }) => text).join(" ");
 
 const isLatin = ({ text }: DecodedWord) => !text.includes(UNREADABLE);
 
-const isDoubtful = ({ probability, familiar }: DecodedWord) =>
+export const isDoubtful = ({ probability, familiar }: DecodedWord) =>
 	probability < DOUBT_THRESHOLD[familiar ? "familiar" : "other"];
 
 /** Other alphabets share letters with Latin, so beside them a short or doubtful word proves nothing. */
@@ -40,9 +40,10 @@ export function isLegible(reading: LineReading): boolean {
 			reading.confidence >= TENTATIVE_CONFIDENCE &&
 			STANDS_ALONE.test(textOf(reading))
 		);
-	return reading.words.every(isLatin)
-		? reading.words.length > 0 && reading.confidence >= MIN_CONFIDENCE
-		: hasClearWord(reading);
+	return (
+		(reading.words.some(isLatin) && reading.confidence >= MIN_CONFIDENCE) ||
+		(!reading.words.every(isLatin) && hasClearWord(reading))
+	);
 }
 
 function isPrint(reading: LineReading): boolean {
@@ -55,11 +56,11 @@ function isPrint(reading: LineReading): boolean {
 }
 
 function inkCorners(strip: Strip) {
-	const margin = MARGIN * Math.min(strip.height, strip.length);
+	const side = Math.min(strip.height, strip.length);
 	return stripCorners({
 		...strip,
-		length: strip.length - 1.7 * margin,
-		height: strip.height - margin,
+		length: strip.length - MARGIN.along * side,
+		height: strip.height - MARGIN.across * side,
 	});
 }
 
