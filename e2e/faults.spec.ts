@@ -62,3 +62,23 @@ for (const store of ["images", "records"])
 		await expect(app.button("Rename")).toBeVisible();
 		await expect(app.field("Scanned text")).toHaveValue("Worth keeping");
 	});
+
+test("an edit abandoned on full storage does not come back", async ({
+	app,
+	page,
+}) => {
+	await app.scan("Text", printed());
+	await app.save("Harbour");
+	await page.evaluate(() => {
+		IDBObjectStore.prototype.put = () => {
+			throw new DOMException("No room", "QuotaExceededError");
+		};
+	});
+	await app.field("Scanned text").fill("Abandoned");
+	await app.press("Back");
+	await app.answer("Leave");
+	await expect(app.button("Settings")).toBeVisible();
+	await page.reload();
+	await app.openSaved("Harbour");
+	await expect(app.field("Scanned text")).toHaveValue(PAGE_TEXT);
+});

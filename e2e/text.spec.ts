@@ -92,3 +92,15 @@ test("justified columns with a narrow gutter are read one after the other", asyn
 	const text = await app.field("Scanned text").inputValue();
 	expect(text.split(/\s+/).join(" ")).toBe(columns.join(" "));
 });
+
+test("the browser's Back closes the title dialog and keeps the scan", async ({
+	app,
+	page,
+}) => {
+	await app.scan("Text", printed());
+	await app.press("Save");
+	await app.field("Title").fill("Harbour");
+	await page.goBack();
+	await expect(app.field("Title")).toBeHidden();
+	await expect(app.field("Scanned text")).toHaveValue(PAGE_TEXT);
+});
