@@ -29,8 +29,8 @@ test("small print is detected again, more finely", async () => {
 });
 
 test("a steep page is levelled", async () => {
-	const { calls } = await locate([{ ...line(900, 500, 800, 50), angle: 0.6 }]);
-	expect(calls[1][1]).toBeCloseTo(0.6);
+	const { calls } = await locate([{ ...line(900, 500, 800, 50), angle: 0.2 }]);
+	expect(calls[1][1]).toBeCloseTo(0.2);
 });
 
 test("the pieces of a large heading give way to the whole, and the small print stays", async () => {

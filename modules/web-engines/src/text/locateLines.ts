@@ -12,8 +12,8 @@ const MAX_ENLARGEMENT = 2;
 /** Line heights in cells: print beyond the first figure is detected again at the second. */
 const SMALL_PRINT = { below: 15, ideal: 20 };
 const LARGE_PRINT = { above: 70, ideal: 40 };
-/** In radians. */
-const STEEP = 0.35;
+/** In radians. Steeper lines break up where they cross from one band to the next. */
+const STEEP = 0.1;
 
 export const scaleFor = ({ width, height }: Size, cells: number) =>
 	Math.sqrt((width * height) / cells);
