@@ -59,6 +59,16 @@ test("punctuation is not dropped to make a word", () => {
 	expect(decode("I", { "'": 0.7, "": 0.3 }, "l", "", "l")).toBe("I'll");
 });
 
+test("the ending of a contraction is spelled, though it is no word", () => {
+	expect(decode(..."don'", { t: 0.6, "": 0.4 })).toBe("don't");
+	const bar = { I: 0.6, l: 0.4 };
+	expect(decode(..."I'", bar, "", bar)).toBe("I'll");
+});
+
+test("a semicolon's tail is no comma", () => {
+	expect(decode(..."total", { ",": 0.8, "": 0.2 }, ";")).toBe("total;");
+});
+
 test("a French article is not the English I", () => {
 	expect(decode(..."I'eau I've")).toBe("l'eau I've");
 });

@@ -7,6 +7,8 @@ export type DecodedWord = {
 	probability: number;
 	/** Whether it is made of numbers and listed words. */
 	familiar: boolean;
+	/** Its steps, from the space before it to the space after. */
+	span: [from: number, to: number];
 };
 
 const BEAM_WIDTH = 6;
@@ -18,11 +20,13 @@ const SPACE_BEFORE_COSTS: Record<string, number> = {
 	";": 3,
 	",": 3,
 	")": 3,
-	":": 1.5,
+	":": 2.5,
 };
 /** An opening bracket or a web address: only a clear space ends these. */
 const UNFINISHED = /\($|^(https?:|www\.)(.*[^/]|\/*)$/;
 const UNFINISHED_COST = 4;
+/** The tail of a semicolon, read as a comma of its own. */
+const HALF_SEMICOLON_COST = 4;
 /** French and Italian l', which many fonts draw like the start of I'll and I've. */
 const ELIDED_ARTICLE = /^I(?='(?!ll|ve)\p{Ll}{2})/u;
 const ALPHANUMERIC = /[\p{L}\d]/u;
@@ -31,7 +35,7 @@ type Prefix = {
 	text: string;
 	/** The step at which each space of the text was read. */
 	spaceSteps: number[];
-	/** The letters and digits at the end of the text. */
+	/** The letters and digits at the end of the text, with the apostrophe of an ending like 'll. */
 	run: string;
 	/** Spelling costs, of the text before the run and of the run. */
 	cost: number;
@@ -61,21 +65,24 @@ export function decodeWords(
 		.split(" ")
 		.filter(Boolean)
 		.map((word, at) => {
-			const [before, after] = [spaceSteps[at - 1], spaceSteps[at]];
+			const from = at && spaceSteps[at - 1] + 1;
+			const to = spaceSteps[at] ?? steps.length;
 			const isLast = at === text.trim().split(" ").length - 1;
 			return {
 				text: word.replace(ELIDED_ARTICLE, "l"),
 				familiar: spelling.isFamiliar(word),
+				span: [from, to],
 				probability:
-					wordProbability(steps.slice(at && before + 1, after), word) *
-					(at === 0 ? 1 : spaceProbability(steps, before)) *
-					(isLast ? 1 : spaceProbability(steps, after)),
+					textProbability(steps.slice(from, to), word) *
+					(at === 0 ? 1 : spaceProbability(steps, from - 1)) *
+					(isLast ? 1 : spaceProbability(steps, to)),
 			};
 		});
 }
 
 /** Old books and monospaced fonts leave gaps beside marks that look like spaces. */
-function spacingCost(text: string, next: string): number {
+function markCost(text: string, next: string): number {
+	if (next === ";" && text.endsWith(",")) return HALF_SEMICOLON_COST;
 	if (next !== " ")
 		return text.endsWith(" ") ? (SPACE_BEFORE_COSTS[next] ?? 0) : 0;
 	return UNFINISHED.test(text.slice(text.lastIndexOf(" ") + 1))
@@ -88,15 +95,17 @@ function extended(
 	character: string,
 	spelling: Spelling,
 ): Prefix {
-	const run = ALPHANUMERIC.test(character) ? prefix.run + character : "";
+	const goesOn = ALPHANUMERIC.test(character);
+	const apostrophe = prefix.run && character === "'" ? character : "";
+	const run = goesOn ? prefix.run + character : apostrophe;
 	return {
 		text: prefix.text + character,
 		spaceSteps: prefix.spaceSteps,
 		run,
 		cost:
 			prefix.cost +
-			(run ? 0 : spelling.wordCost(prefix.run)) +
-			spacingCost(prefix.text, character),
+			(goesOn ? 0 : spelling.wordCost(prefix.run)) +
+			markCost(prefix.text, character),
 		runCost: spelling.prefixCost(run),
 		blank: 0,
 		nonBlank: 0,
@@ -130,7 +139,8 @@ function advance(
 				const earlier = beam.find(({ text }) => text === longer.text);
 				if (!earlier || gain > earlier.blank + earlier.nonBlank)
 					longer.spaceSteps = [...prefix.spaceSteps, at];
-			} else if (probability > 0.5 && !longer.run) gain *= PUNCTUATION_BOOST;
+			} else if (probability > 0.5 && !ALPHANUMERIC.test(character))
+				gain *= PUNCTUATION_BOOST;
 			longer.nonBlank += gain;
 			next.set(longer.text, longer);
 		}
@@ -147,9 +157,12 @@ function spaceProbability(steps: StepProbabilities[], at: number): number {
 	return 1 - near.reduce((none, step) => none * (1 - (step.get(" ") ?? 0)), 1);
 }
 
-/** CTC's forward algorithm. Before and after the word, a space is as good as a blank. */
-function wordProbability(steps: StepProbabilities[], word: string): number {
-	const states = [...[...word].flatMap((character) => ["", character]), ""];
+/** CTC's forward algorithm. Before and after the text, a space is as good as a blank. */
+export function textProbability(
+	steps: StepProbabilities[],
+	text: string,
+): number {
+	const states = [...[...text].flatMap((character) => ["", character]), ""];
 	const last = states.length - 1;
 	const paths = new Float64Array(states.length);
 	paths[0] = 1;

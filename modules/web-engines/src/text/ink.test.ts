@@ -66,6 +66,12 @@ describe("ink that the detector missed", () => {
 		expect(stripsWith(...dots)[0].afterLeader).toBe(true);
 		expect(stripsWith([92, 105, 4, 4])[0].afterLeader).toBe(false);
 	});
+
+	test("a line knows a dot leader after it from a full stop", () => {
+		const dots = [340, 352, 364, 376, 388].map((x): Box => [x, 105, 4, 4]);
+		expect(stripsWith(...dots)[0].beforeLeader).toBe(true);
+		expect(stripsWith([304, 105, 4, 4])[0].beforeLeader).toBe(false);
+	});
 });
 
 test("ink at the image's edge is not smeared beyond it", () => {

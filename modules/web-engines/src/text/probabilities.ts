@@ -37,6 +37,25 @@ export function stepProbabilities({
 	});
 }
 
+/** A lone zero has no neighbours to tell it from a letter, yet it is surely printed. */
+const ROUND = ["0", "O", "o"];
+
+/** The mean probability of the characters on the likeliest path, with 0 for an unreadable step. */
+export function lineConfidence(steps: StepProbabilities[]): number {
+	const inked = steps.flatMap((step) => {
+		const [character, probability] = likeliest(step);
+		if (!character.trim()) return [];
+		if (character === UNREADABLE) return 0;
+		return character === "0"
+			? ROUND.reduce((sum, round) => sum + (step.get(round) ?? 0), 0)
+			: probability;
+	});
+	return inked.reduce(
+		(sum, probability) => sum + probability / inked.length,
+		0,
+	);
+}
+
 export function likeliest(
 	step: StepProbabilities,
 ): [character: string, probability: number] {

@@ -18,7 +18,6 @@ export type ReadStrips = (strips: Strip[]) => Promise<LineReading[]>;
 /** How many lines decide which way up the page is. */
 const SAMPLE_LINES = 4;
 const CLEAR_CONFIDENCE = 0.9;
-const RETRY_BELOW_CONFIDENCE = 0.93;
 /** One or two characters look like something from any side. */
 const MIN_EVIDENCE = 2;
 /** A strip less elongated than this stands on end. */
@@ -96,7 +95,7 @@ async function findWayUp(strips: Strip[], angle: number, read: ReadStrips) {
 }
 
 function retriesFor(reading: LineReading): Strip[] {
-	const { strip, confidence } = reading;
+	const { strip } = reading;
 	if (strip.tentative) return [];
 	// A tall region is a lone 1 or I, or a line that runs its own way, as an axis label does.
 	if (elongation(strip) < TALL)
@@ -104,13 +103,10 @@ function retriesFor(reading: LineReading): Strip[] {
 	const stretch = stretchFor(reading);
 	if (stretch > RETRY_ABOVE_STRETCH * (strip.stretch ?? 1))
 		return [{ ...strip, stretch }];
-	if (confidence >= RETRY_BELOW_CONFIDENCE || reading.words.length === 0)
-		return [];
+	if (isLegible(reading) || reading.words.length === 0) return [];
 	// A tighter crop separates narrow letters, and leaves out the lines above and below.
 	const tighter = { ...strip, height: strip.height * TIGHTER_CROP };
-	return !isLegible(reading) && elongation(strip) > 2
-		? [tighter, turnStrip(strip, 2)]
-		: [tighter];
+	return elongation(strip) > 2 ? [tighter, turnStrip(strip, 2)] : [tighter];
 }
 
 async function retryDoubtful(

@@ -9,8 +9,9 @@ import {
 	STEPS_PER_HEIGHT,
 	scoreLine,
 } from "./network/recognizer";
-import { likeliest, stepProbabilities } from "./probabilities";
+import { lineConfidence, stepProbabilities } from "./probabilities";
 import { sampleStrip, standardize } from "./sampling";
+import { type Decoding, withSecondLook } from "./secondLook";
 import type { Spelling } from "./spelling";
 import { elongation, type Strip } from "./strip";
 
@@ -18,7 +19,6 @@ export type LineReading = {
 	strip: Strip;
 	/** A word holds UNREADABLE where the print is not Latin. */
 	words: DecodedWord[];
-	/** The mean probability of the characters on the likeliest path, with 0 for an unreadable step. */
 	confidence: number;
 };
 
@@ -40,12 +40,14 @@ function withoutLeadingDots([first, ...rest]: DecodedWord[]): DecodedWord[] {
 	return text ? [{ ...first, text }, ...rest] : withoutLeadingDots(rest);
 }
 
-export function recognizeLine(
-	recognizer: Network,
-	spelling: Spelling,
-	image: RgbaImage,
-	strip: Strip,
-): LineReading {
+function withoutTrailingDots(words: DecodedWord[]): DecodedWord[] {
+	const last = words.at(-1);
+	if (!last) return [];
+	const [text, rest] = [last.text.replace(/\.+$/, ""), words.slice(0, -1)];
+	return text ? [...rest, { ...last, text }] : withoutTrailingDots(rest);
+}
+
+function stepsOf(recognizer: Network, image: RgbaImage, strip: Strip) {
 	const count = Math.round(
 		STEPS_PER_HEIGHT * elongation(strip) * (strip.stretch ?? 1),
 	);
@@ -53,19 +55,30 @@ export function recognizeLine(
 		width: STEP_WIDTH * clamp(count, MIN_STEPS, MAX_STEPS),
 		height: LINE_HEIGHT,
 	});
-	const steps = stepProbabilities(
+	return stepProbabilities(
 		scoreLine(recognizer, standardize(line, MID_GREY, MID_GREY)),
 	);
-	const inked = steps.map(likeliest).filter(([character]) => character.trim());
-	const confidence = inked
-		.filter(([character]) => character !== UNREADABLE)
-		.reduce((sum, [, probability]) => sum + probability / inked.length, 0);
-	const words = decodeWords(steps, spelling).map((word) =>
-		confidence >= MOSTLY_LATIN ? keepLetters(word) : word,
-	);
-	return {
-		strip,
-		words: strip.afterLeader ? withoutLeadingDots(words) : words,
-		confidence,
+}
+
+export function recognizeLine(
+	recognizer: Network,
+	spelling: Spelling,
+	image: RgbaImage,
+	strip: Strip,
+	{ secondLook = true } = {},
+): LineReading {
+	const decode = (part: Strip): Decoding => {
+		const steps = stepsOf(recognizer, image, part);
+		return { steps, words: decodeWords(steps, spelling) };
 	};
+	const line = decode(strip);
+	const confidence = lineConfidence(line.steps);
+	let { words } = line;
+	if (confidence >= MOSTLY_LATIN) {
+		if (secondLook) words = withSecondLook(strip, line, decode, spelling);
+		words = words.map(keepLetters);
+	}
+	if (strip.afterLeader) words = withoutLeadingDots(words);
+	if (strip.beforeLeader) words = withoutTrailingDots(words);
+	return { strip, words, confidence };
 }

@@ -56,6 +56,13 @@ const piece = (x: number, y = 150) => ({
 	length: 100,
 });
 
+test("a caption close under an icon is no fragment of it", () => {
+	const icon = { ...LINE, length: 76, height: 76 };
+	expect(
+		stripsFoundFor([icon, { ...piece(150, 228), length: 50 }]),
+	).toHaveLength(2);
+});
+
 test("pieces of a line whose strips would overlap are one line, and distant ones are not", () => {
 	expect(stripsFoundFor([piece(80), piece(188)])).toHaveLength(1);
 	expect(stripsFoundFor([piece(80), piece(230)])).toHaveLength(2);

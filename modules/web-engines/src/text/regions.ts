@@ -28,6 +28,7 @@ const REGION_THRESHOLD = 0.6;
 const MIN_CELLS = 9;
 /** A region rounder than this has no direction of its own, and takes the page's. */
 const MIN_ELONGATION = 2.5;
+const SQUARE = 1.5;
 /** The detector marks a line shrunk by this multiple of its area over its perimeter. */
 const UNCLIP_RATIO = 2.3;
 /** Ends get more, for the hyphens and stops that the detector leaves out. */
@@ -112,9 +113,11 @@ function isFragmentOf(line: Strip, piece: Strip): boolean {
 	if (piece.length * 2 > line.length || piece.height > line.height)
 		return false;
 	const { along, down } = offsetIn(line, piece.centre);
+	// A square region may be an icon, whose margin takes in its caption.
+	const reach = line.height / (elongation(line) < SQUARE ? 3 : 2);
 	return (
 		Math.abs(along) < (line.length - piece.length) / 2 + line.height / 4 &&
-		Math.abs(down) < line.height / 2
+		Math.abs(down) < reach
 	);
 }
 

@@ -9,7 +9,7 @@ export type Stages = { detect: Detect; read: ReadStrips };
 const LIVE_CELLS = 230_000;
 /** The detector misses letters that fill the photo, so one with little text is also seen this small. */
 const HUGE_PRINT_CELLS = 60_000;
-const FEW_CHARACTERS = 24;
+const FEW_CHARACTERS = 10;
 
 const characterCount = (lines: TextLine[]) =>
 	lines.reduce((sum, { text }) => sum + text.length, 0);

@@ -25,11 +25,17 @@ const LOOK_ALIKE = /[OoIl]/g;
 const SYLLABLES = /(?=[a-fol]*[g-kmnp-z])\p{Ll}{3,}|\p{Lu}{5,}/gu;
 const ODD_CASE = /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/u;
 
+const CONTRACTION = /^'(?:[stdm]|ll?|re?|ve?)$/i;
+
+const runsIn = (text: string): string[] =>
+	text.match(/(?:\b')?[\p{L}\d]+/gu) ?? [];
+
 export type Spelling = {
 	/** How unlikely a run of letters and digits is to have been printed. */
 	wordCost(run: string): number;
 	/** The same for a run that may go on. */
 	prefixCost(run: string): number;
+	textCost(text: string): number;
 	isFamiliar(text: string): boolean;
 };
 
@@ -50,15 +56,22 @@ export function spellingOf(lists: WordLists): Spelling {
 	return {
 		wordCost: (run) => costOf(run, words),
 		prefixCost: (run) => costOf(run, prefixes),
+		textCost: (text) =>
+			runsIn(text).reduce((sum, run) => sum + costOf(run, words), 0),
 		isFamiliar: (text) =>
-			(text.match(/[\p{L}\d]{2,}/gu) ?? []).every(
-				(run) => NUMBER.test(run) || words.has(run.toLowerCase()),
+			runsIn(text).every(
+				(run) =>
+					run.length < 2 ||
+					NUMBER.test(run) ||
+					CONTRACTION.test(run) ||
+					words.has(run.toLowerCase()),
 			),
 	};
 }
 
 function costOf(run: string, rarities: Map<string, number>): number {
-	if (NUMBER.test(run)) return 0;
+	if (NUMBER.test(run) || CONTRACTION.test(run)) return 0;
+	if (run.startsWith("'")) return costOf(run.slice(1), rarities);
 	if (NUMBER_WITH_UNIT.test(run)) return UNIT_COST;
 	if (!WORD.test(run)) return mixedCost(run, rarities);
 	const word = run.toLowerCase();

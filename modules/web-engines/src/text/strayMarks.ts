@@ -9,6 +9,7 @@ import {
 	offsetIn,
 	pointIn,
 	type Strip,
+	stripBetween,
 	usualHeight,
 } from "./strip";
 
@@ -37,7 +38,7 @@ function covers(line: Strip, { centre }: Strip): boolean {
 
 /** The line, lengthened to take in a mark at either end. Undefined if the mark lies elsewhere. */
 function lengthenedTo(line: Strip, mark: Strip): Strip | undefined {
-	const { length, height, centreLine } = line;
+	const { length, height } = line;
 	const { along, down } = offsetIn(line, mark.centre);
 	const gap = Math.abs(along) - (length + mark.length) / 2;
 	if (
@@ -46,18 +47,9 @@ function lengthenedTo(line: Strip, mark: Strip): Strip | undefined {
 	)
 		return undefined;
 	const added = Math.max(0, gap + mark.length + 0.25 * height);
-	const shift = (Math.sign(along) * added) / 2;
-	const axis = { ...line, centreLine: undefined };
-	return {
-		...line,
-		centre: pointIn(axis, shift, 0),
-		length: length + added,
-		centreLine: centreLine?.map((_, knot) => {
-			const position =
-				shift + (knot / (centreLine.length - 1) - 0.5) * (length + added);
-			return offsetIn(axis, pointIn(line, position, 0)).down;
-		}),
-	};
+	return along < 0
+		? stripBetween(line, -length / 2 - added, length / 2)
+		: stripBetween(line, -length / 2, length / 2 + added);
 }
 
 function isAmong(lines: Strip[], { centre }: Strip, height: number): boolean {
@@ -82,12 +74,12 @@ function isCrowded(mark: Strip, marks: Strip[], height: number): boolean {
 	});
 }
 
-function followsLeader(line: Strip, dots: Strip[]): boolean {
+function meetsLeader(line: Strip, side: -1 | 1, dots: Strip[]): boolean {
 	const length = 1.6 * line.height;
-	const centre = pointIn(line, -(line.length + length) / 2, 0);
-	const before = { ...line, centre, length, centreLine: undefined };
+	const centre = pointIn(line, (side * (line.length + length)) / 2, 0);
+	const beyond = { ...line, centre, length, centreLine: undefined };
 	const near = dots.filter((dot) => Math.abs(dot.centre.y - centre.y) < length);
-	return near.filter((dot) => contains(before, dot.centre)).length >= 2;
+	return near.filter((dot) => contains(beyond, dot.centre)).length >= 2;
 }
 
 /** Lengthens the first strip that the mark adjoins, in place, and tells whether there was one. */
@@ -144,7 +136,8 @@ export function withStrayMarks(image: RgbaImage, detected: Strip[]): Strip[] {
 	return [
 		...lines.map((line) => ({
 			...line,
-			afterLeader: followsLeader(line, dots),
+			afterLeader: meetsLeader(line, -1, dots),
+			beforeLeader: meetsLeader(line, 1, dots),
 		})),
 		...clipped.filter(
 			({ centre }) => !lines.some((line) => contains(line, centre)),

@@ -16,6 +16,8 @@ export type Strip = {
 	tentative?: boolean;
 	/** A dot leader runs into its start, so a dot there is no decimal point. */
 	afterLeader?: boolean;
+	/** A dot leader runs on from its end, so a dot there is no full stop. */
+	beforeLeader?: boolean;
 };
 
 export const QUARTER_TURN = Math.PI / 2;
@@ -70,6 +72,22 @@ export function contains(strip: Strip, point: Point): boolean {
 	return (
 		Math.abs(along) < strip.length / 2 && Math.abs(down) < strip.height / 2
 	);
+}
+
+/** The same line, cut or lengthened to run between two distances from its centre. */
+export function stripBetween(strip: Strip, from: number, to: number): Strip {
+	const { centreLine } = strip;
+	return {
+		...strip,
+		centre: pointIn({ ...strip, centreLine: undefined }, (from + to) / 2, 0),
+		length: to - from,
+		centreLine: centreLine?.map((_, knot) =>
+			centreLineAt(
+				strip,
+				from + ((to - from) * knot) / (centreLine.length - 1),
+			),
+		),
+	};
 }
 
 export function stripCorners(strip: Strip): Quad {

@@ -75,9 +75,9 @@ const api = {
 		detectBand((await models).detector, image, plan, band),
 	findLines: (plan: MapPlan, probabilities: Uint8Array) =>
 		findLines(image, plan, probabilities),
-	async read(strip: Strip) {
+	async read(strip: Strip, secondLook: boolean) {
 		const { recognizer, spelling } = await models;
-		return recognizeLine(recognizer, spelling, image, strip);
+		return recognizeLine(recognizer, spelling, image, strip, { secondLook });
 	},
 };
 

@@ -28,11 +28,12 @@ async function scan(pool: Pool, file: Blob, { signal, live }: FindOptions) {
 			return pool[0].call((api) => api.findLines(plan, joinBands(plan, parts)));
 		},
 		// Two calls wait at each worker, so that it need not idle while the page is busy.
+		// The worker with the longest line gets the shortest as its second.
 		read: (strips) =>
 			shareJobs(
-				[...pool, ...pool],
+				[...pool, ...[...pool].reverse()],
 				strips,
-				(api, strip) => api.read(strip),
+				(api, strip) => api.read(strip, !live),
 				signal,
 			),
 	});
