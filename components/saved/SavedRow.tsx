@@ -8,7 +8,6 @@ import type { ScanSummary } from "@/domain/summaries";
 import { useOnce } from "@/hooks/useOnce";
 import { dateAndTime } from "@/i18n/messages";
 import { confirmDelete, deleteAndTell } from "@/stores/deleting";
-import { KIND_VIEWS } from "../scan/kindViews";
 import { AppText } from "../ui/AppText";
 import { Tappable } from "../ui/buttons";
 import { Check } from "../ui/icons";
@@ -96,13 +95,9 @@ export const SavedRow = memo(function SavedRow({
 						</AppText>
 					)}
 					<View style={[layout.row, styles.footer]}>
-						<View>
-							<LineIcon
-								icon={KIND_VIEWS[scan.kind].icon}
-								size={14}
-								color={accents[scan.kind]}
-							/>
-						</View>
+						<View
+							style={[styles.dot, { backgroundColor: accents[scan.kind] }]}
+						/>
 						<AppText size="small" tone="muted">
 							{footer}
 						</AppText>
@@ -123,7 +118,9 @@ const styles = StyleSheet.create({
 		paddingVertical: 12,
 	},
 	checkedRow: { backgroundColor: palette.pressed },
-	footer: { gap: 4 },
+	footer: { gap: 6 },
+	// Not the kind's icon, whose SVG would be rebuilt in every row that a search key changes.
+	dot: { width: 8, height: 8, borderRadius: 4 },
 	mark: {
 		width: 24,
 		height: 24,

@@ -8,6 +8,7 @@ import { imageFiles } from "@/services/saved/imageFiles";
 import { thumbnailName } from "@/services/saved/scanImages";
 import { KIND_VIEWS } from "../scan/kindViews";
 import { SmallPhoto } from "../scan/Photo";
+import { LineIcon } from "../ui/LineIcon";
 import { layout } from "../ui/layout";
 
 /** Undefined while it opens, and null if there is none. A changed scan may have a new image under the old name. */
@@ -39,11 +40,11 @@ function useThumbnailUri(scan: ScanSummary): string | null | undefined {
 
 export function Thumbnail({ scan }: { scan: ScanSummary }) {
 	const uri = useThumbnailUri(scan);
-	const Icon = KIND_VIEWS[scan.kind].icon;
+	const { icon } = KIND_VIEWS[scan.kind];
 	return (
 		<View aria-hidden style={[layout.centre, styles.thumbnail]}>
 			{uri && <SmallPhoto uri={uri} />}
-			{uri === null && <Icon size={24} color={palette.muted} />}
+			{uri === null && <LineIcon icon={icon} size={24} color={palette.muted} />}
 		</View>
 	);
 }
