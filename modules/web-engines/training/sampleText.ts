@@ -54,9 +54,21 @@ const title: Token = (_, corpus) => tokens.capitalized(corpus.word());
 
 const ligatureWord: Token = (random, corpus) => {
 	const found = corpus.word();
-	return /f[fil]|f$/.test(found)
+	return (random.chance(0.5) ? /f[fil]|f$/ : /ff[il]/).test(found)
 		? punctuated(random, found)
 		: ligatureWord(random, corpus);
+};
+
+/** Narrow letters and marks in a row, which leave CTC the fewest steps. */
+const speech: Token = (random, corpus) => {
+	const subject = random.pick("I I we you he she it they that who".split(" "));
+	const verb = random.pick("do did is was could would had ca wo".split(" "));
+	const ending = random.pick("'ll 'll 'll 've 'd 's 're".split(" "));
+	const said = random.chance(0.7) ? subject + ending : `${verb}n't`;
+	return random
+		.pick(["_ *", "* _", '*; "_', '*, "_', '_ *,"', '_ *."', "_ *;", "'_ *"])
+		.replace("_", random.chance(0.2) ? tokens.capitalized(said) : said)
+		.replace("*", corpus.word());
 };
 
 /** Any letter may carry an accent in a name, whatever the language around it. */
@@ -72,6 +84,7 @@ const name: Token = (random, corpus) => {
 			letter,
 		);
 	}
+	if (random.chance(0.3)) spelled = spelled.replace(/(?<=[aeiou])s$/, "ß");
 	return punctuated(random, tokens.capitalized(spelled));
 };
 
@@ -101,7 +114,8 @@ const MIXES: Record<Medium, Mix> = {
 	page: [
 		[36, prose],
 		[18, word],
-		[10, ligatureWord],
+		[12, ligatureWord],
+		[5, speech],
 		[4, title],
 		[4, name],
 		[7, foreignPhrase],
@@ -114,6 +128,7 @@ const MIXES: Record<Medium, Mix> = {
 	],
 	screen: [
 		[10, prose],
+		[3, speech],
 		[6, word],
 		[6, title],
 		[4, name],
@@ -232,6 +247,8 @@ export function sampleText(
 		[1, () => [span(title), leader(), space, page()]],
 		[0.6, () => [text(5), leader()]],
 		[0.6, () => [leader(), space, page()]],
+		[0.6, () => [page()]],
+		[2, () => [span(title)]],
 		[1, () => [repeated([..."-=*_.", "- ", ". ", "* "], "")]],
 		[1.5, () => [icon()]],
 		[0.8, () => [icon(), space, text(5)]],

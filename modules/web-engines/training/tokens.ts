@@ -73,7 +73,7 @@ export const quantity = fromTemplates(
 export const address = fromTemplates(
 	"https://¤w.¤t/¤v  http://www.¤w.¤t  www.¤w¤w.¤t  ¤w.¤t/~¤v/¤a-¤a  ¤w@¤w.¤t  ¤v.¤v_¤D@¤v.¤t",
 	"/¤v/¤v_¤w?¤v=¤n&¤v=¤a¤a  ¤v_¤v+¤v@¤v.¤t  ¤v-¤v/v¤d.¤d.¤e  ¤w_¤D.¤e  C:\\¤W\\¤v.¤e",
-	"@¤v_¤v  #¤w  ¤W_¤W-¤d¤A  ¤v.¤t/¤v#¤v%20¤v  ~/.¤v/¤v  ¤U_¤U  ¤W_¤W  ¤v_¤v  ¤W¤W¤n",
+	"¤v.¤v_¤D@¤v.¤t  ¤v.¤v_¤v@¤v.¤t  @¤v_¤v  #¤w  ¤W_¤W-¤d¤A  ¤v.¤t/¤v#¤v%20¤v  ~/.¤v/¤v  ¤U_¤U  ¤W_¤W  ¤v_¤v  ¤W¤W¤n",
 );
 
 export const sourceCode = fromTemplates(

@@ -6,7 +6,7 @@ import random
 from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
-from typing import Any
+from typing import Any, BinaryIO
 
 import numpy as np
 import torch
@@ -20,6 +20,7 @@ ATTENTION_HEADS = 8
 BATCH_COLUMNS = 1800
 BATCHES_PER_UPDATE = 6
 WARM_UP_UPDATES = 30
+MOMENTUM = 0.95
 
 Batch = tuple[Tensor, list[list[int]]]
 
@@ -51,8 +52,8 @@ class Layer(nn.Module):
         self.bias_delta = nn.Parameter(torch.zeros_like(self.biases))
 
     def forward(self, x: Tensor) -> Tensor:
-        spec, bias = self.spec, (self.biases + self.bias_delta).to(x.dtype)
-        weight = self.filters.addcmul(self.rms, self.filter_delta).to(x.dtype)
+        spec, bias = self.spec, self.biases + self.bias_delta
+        weight = self.filters.addcmul(self.rms, self.filter_delta)
         if spec["kind"] == "norm":
             x = F.layer_norm(x.movedim(1, 3), bias.shape, weight[:, 0], bias)
             return x.movedim(3, 1)
@@ -85,6 +86,16 @@ class Layer(nn.Module):
         levels = (delta / scale).round().to(torch.int8)
         return torch.cat([floats, levels], 1).numpy().tobytes()
 
+    @torch.no_grad()
+    def read_delta(self, file: BinaryIO) -> None:
+        outputs, inputs = self.filters.shape
+        data = bytearray(file.read(outputs * (8 + inputs)))
+        rows = torch.frombuffer(data, dtype=torch.int8).view(outputs, -1)
+        bias, scale = rows[:, :8].contiguous().view(torch.float32).unbind(1)
+        self.bias_delta.copy_(bias)
+        delta = rows[:, 8:] * scale[:, None]
+        self.filter_delta.copy_(delta / self.rms.clamp_min(1e-12))
+
 
 def log_probabilities(layers: nn.Sequential, images: Tensor) -> Tensor:
     """The graph of src/text/network/recognizer.ts. Gives steps x lines x classes."""
@@ -98,16 +109,16 @@ def log_probabilities(layers: nn.Sequential, images: Tensor) -> Tensor:
     def excite(x: Tensor) -> Tensor:
         return x * apply(x.mean((2, 3), keepdim=True), 2)
 
-    x = (images.movedim(3, 1) / 127.5 - 1).bfloat16()
+    x = images.movedim(3, 1) / 127.5 - 1
     x = apply(excite(apply(excite(apply(x, 22)), 2)), 5)
     features = F.avg_pool2d(x, (x.shape[2], 2))
     x = apply(features, 2)
     for _ in range(2):
         qkv = apply(x, 2)[:, :, 0].unflatten(1, (3, ATTENTION_HEADS, -1))
         attended = F.scaled_dot_product_attention(*qkv.mT.float().unbind(1))
-        x = x + apply(attended.mT.flatten(1, 2)[:, :, None].bfloat16())
+        x = x + apply(attended.mT.flatten(1, 2)[:, :, None])
         x = x + apply(x, 3)
-    x = apply(apply(torch.cat([features, apply(x, 2)], 1)).float(), 2)
+    x = apply(torch.cat([features, apply(x, 2)], 1), 3)
     return x[:, :, 0].permute(2, 0, 1).log_softmax(2)
 
 
@@ -144,6 +155,17 @@ def batches(dataset: Path, seed: int) -> Iterator[Batch]:
             yield torch.from_numpy(np.stack(images)), list(labels)
 
 
+def orthogonalized(gradient: Tensor, momentum: Tensor) -> Tensor:
+    """Muon's step, sized like Adam's. PyTorch's own needs a CPU with bfloat16."""
+    x = gradient.lerp(momentum.lerp_(gradient, 1 - MOMENTUM), MOMENTUM)
+    tall = x.shape[0] > x.shape[1]
+    x = (x.T if tall else x) / x.norm().clamp_min(1e-7)
+    for _ in range(5):  # Newton-Schulz iterations
+        gram = x @ x.T
+        x = x.addmm(gram.addmm(gram, gram, beta=-4.775, alpha=2.0315), x, beta=3.4445)
+    return 0.2 * max(x.shape) ** 0.5 * (x.T if tall else x)
+
+
 def set_up_thread() -> None:
     # Threads take whole batches, which scales better than sharing out each operation.
     torch.set_num_threads(1)
@@ -156,7 +178,9 @@ def train(dataset: Path, output: Path, options: argparse.Namespace) -> None:
     specs = json.loads((dataset / "base.json").read_text())
     layers = nn.Sequential(*map(Layer, specs))
     if options.resume:
-        layers.load_state_dict(torch.load(options.resume))
+        with options.resume.open("rb") as file:
+            for layer in layers:
+                layer.read_delta(file)
     layers[:FROZEN_LAYERS].requires_grad_(False)
     # On a CPU, the depthwise filters' gradients would take longer than all the rest.
     for layer in layers:
@@ -165,9 +189,10 @@ def train(dataset: Path, output: Path, options: argparse.Namespace) -> None:
     trained = [p for p in layers.parameters() if p.requires_grad]
     dense = [p for p in trained[:-2] if p.squeeze().ndim == 2]
     others = [p for p in trained[:-2] if p.squeeze().ndim == 1]
+    momenta = [torch.zeros_like(p) for p in dense]
     classifier = {"params": layers[-1].parameters(), "lr": 8 * rate}
     optimizers = [
-        torch.optim.Muon(dense, rate, weight_decay=0, adjust_lr_fn="match_rms_adamw"),
+        torch.optim.SGD(dense, rate),
         torch.optim.Adam([{"params": others}, classifier], rate / 4, fused=True),
     ]
 
@@ -188,13 +213,15 @@ def train(dataset: Path, output: Path, options: argparse.Namespace) -> None:
             for parameter, total in zip(trained, totals, strict=True):
                 parameter.grad = total
             nn.utils.clip_grad_norm_(trained, 1.0)
+            steps = pool.map(orthogonalized, [p.grad for p in dense], momenta)
+            for parameter, step in zip(dense, steps, strict=True):
+                parameter.grad = step
             for each in [*optimizers, *schedules]:
                 each.step()
             losses.append(float(loss))
             if update % 50 == 0 or update == updates:
                 print(f"Update {update}: loss {np.mean(losses[-50:]):.4f}", flush=True)
                 output.write_bytes(b"".join(layer.delta_bytes() for layer in layers))
-                torch.save(layers.state_dict(), output.with_suffix(".pt"))
 
 
 if __name__ == "__main__":
@@ -205,6 +232,6 @@ if __name__ == "__main__":
     parser.add_argument("--rate", type=float, default=0.004)
     parser.add_argument("--threads", type=int, default=3)
     parser.add_argument("--seed", type=int, default=1)
-    parser.add_argument("--resume", type=Path, help="the .pt file of an earlier run")
+    parser.add_argument("--resume", type=Path, help="the output of an earlier run")
     arguments = parser.parse_args()
     train(arguments.dataset, arguments.output, arguments)
