@@ -97,8 +97,8 @@ describe("a word's probability", () => {
 	});
 });
 
-test("numbers and listed words are familiar, and others are not", () => {
+test("only a listed word with no mark on it is familiar", () => {
 	expect(
-		wordsOf(..."Total: 4.50 totai").map(({ familiar }) => familiar),
-	).toEqual([true, true, false]);
+		wordsOf(..."Total total, 4.50 totai").map(({ familiar }) => familiar),
+	).toEqual([true, false, false, false]);
 });

@@ -5,7 +5,7 @@ export type DecodedWord = {
 	text: string;
 	/** The recognizer's own, for the word and the spaces that bound it. */
 	probability: number;
-	/** Whether it is made of numbers and listed words. */
+	/** Whether the word list has it. The list can't vouch for a digit, or for a comma against a stop. */
 	familiar: boolean;
 	/** Its steps, from the space before it to the space after. */
 	span: [from: number, to: number];

@@ -58,14 +58,7 @@ export function spellingOf(lists: WordLists): Spelling {
 		prefixCost: (run) => costOf(run, prefixes),
 		textCost: (text) =>
 			runsIn(text).reduce((sum, run) => sum + costOf(run, words), 0),
-		isFamiliar: (text) =>
-			runsIn(text).every(
-				(run) =>
-					run.length < 2 ||
-					NUMBER.test(run) ||
-					CONTRACTION.test(run) ||
-					words.has(run.toLowerCase()),
-			),
+		isFamiliar: (text) => words.has(text.toLowerCase()),
 	};
 }
 
