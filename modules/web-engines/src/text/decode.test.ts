@@ -102,3 +102,10 @@ test("only a listed word with no mark on it is familiar", () => {
 		wordsOf(..."Total total, 4.50 totai").map(({ familiar }) => familiar),
 	).toEqual([true, false, false, false]);
 });
+
+test("a dash between spaces is a hyphen unless it is clearly long", () => {
+	const unsure = { "—": 0.8, "-": 0.2 };
+	expect(decode(..."4 ", unsure, ..." 5")).toBe("4 - 5");
+	expect(decode(..."4 — 5")).toBe("4 — 5");
+	expect(decode("4", unsure, "5")).toBe("4—5");
+});

@@ -29,6 +29,8 @@ const UNFINISHED_COST = 4;
 const HALF_SEMICOLON_COST = 4;
 /** French and Italian l', which many fonts draw like the start of I'll and I've. */
 const ELIDED_ARTICLE = /^I(?='(?!ll|ve)\p{Ll}{2})/u;
+/** Between spaces, a wide hyphen or an en dash is far commoner than the em dash that it resembles. */
+const SURE_EM_DASH = 0.95;
 const ALPHANUMERIC = /[\p{L}\d]/u;
 
 type Prefix = {
@@ -68,16 +70,22 @@ export function decodeWords(
 			const from = at && spaceSteps[at - 1] + 1;
 			const to = spaceSteps[at] ?? steps.length;
 			const isLast = at === text.trim().split(" ").length - 1;
+			const probability = textProbability(steps.slice(from, to), word);
 			return {
-				text: word.replace(ELIDED_ARTICLE, "l"),
+				text: likelierLookAlike(word, probability),
 				familiar: spelling.isFamiliar(word),
 				span: [from, to],
 				probability:
-					textProbability(steps.slice(from, to), word) *
+					probability *
 					(at === 0 ? 1 : spaceProbability(steps, from - 1)) *
 					(isLast ? 1 : spaceProbability(steps, to)),
 			};
 		});
+}
+
+function likelierLookAlike(word: string, probability: number): string {
+	if (word === "—" && probability < SURE_EM_DASH) return "-";
+	return word.replace(ELIDED_ARTICLE, "l");
 }
 
 /** Old books and monospaced fonts leave gaps beside marks that look like spaces. */
